@@ -1,0 +1,3 @@
+import type { Operation } from '../openapi/operationParts.ts';
+
+export const tryOnOperations: Operation[] = [];
