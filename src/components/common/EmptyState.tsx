@@ -1,0 +1,83 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { colors } from '../../styles/colors';
+import { radii, spacing } from '../../styles/metrics';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Icon, type IconName } from './Icon';
+
+type Props = {
+  icon: IconName;
+  /** Drawn on the two tilted tiles behind the main one. */
+  sideIcons?: [IconName, IconName];
+  title: string;
+  message: string;
+  action?: { label: string; onPress: () => void; icon?: IconName };
+  children?: ReactNode;
+};
+
+/** Fills a screen that has no content, no matches or an error: an illustration, a sentence and an action. */
+export function EmptyState({
+  icon,
+  sideIcons = ['tshirt-crew-outline', 'shoe-sneaker'],
+  title,
+  message,
+  action,
+  children,
+}: Props): ReactElement {
+  return (
+    <ScrollView contentContainerStyle={styles.container} keyboardShouldPersistTaps="handled">
+      <View style={styles.illustration}>
+        <View style={[styles.sideTile, styles.leftTile]}>
+          <Icon name={sideIcons[0]} size={38} color="textSecondary" />
+        </View>
+        <View style={styles.mainTile}>
+          <Icon name={icon} size={50} />
+        </View>
+        <View style={[styles.sideTile, styles.rightTile]}>
+          <Icon name={sideIcons[1]} size={38} color="textSecondary" />
+        </View>
+      </View>
+      <AppText role="heading" variant="subtitle" isCentered>
+        {title}
+      </AppText>
+      <AppText color="textSecondary" isCentered style={styles.message}>
+        {message}
+      </AppText>
+      {action && <Button {...action} style={styles.action} />}
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.xl,
+  },
+  illustration: { flexDirection: 'row', alignItems: 'center', marginBottom: spacing.lg },
+  mainTile: {
+    zIndex: 1,
+    width: 112,
+    height: 112,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.card,
+    backgroundColor: colors.accentMuted,
+  },
+  sideTile: {
+    width: 92,
+    height: 92,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.button,
+    backgroundColor: colors.tile,
+  },
+  leftTile: { marginRight: -12, transform: [{ rotate: '-9deg' }] },
+  rightTile: { marginLeft: -12, transform: [{ rotate: '9deg' }] },
+  message: { maxWidth: 300 },
+  action: { minWidth: 200, marginTop: spacing.md },
+});

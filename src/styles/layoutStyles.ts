@@ -1,0 +1,9 @@
+import { StyleSheet } from 'react-native';
+import { spacing } from './metrics';
+
+export const layoutStyles = StyleSheet.create({
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  gutter: { paddingHorizontal: spacing.gutter },
+});
