@@ -1,0 +1,58 @@
+import type { CollagePlacement } from '../../types/records';
+
+/** Width divided by height. */
+export const CANVAS_ASPECT_RATIO = 3 / 4;
+
+/** The range of an item's longer side in the editor, as a fraction of the canvas width. */
+const MIN_ITEM_SIDE = 0.05;
+const MAX_ITEM_SIDE = 1.6;
+/** The least distance from an item's center to a canvas edge, so that part of it can always be touched. */
+const MIN_CENTER_INSET = 0.04;
+
+export type Size = { width: number; height: number };
+/** `x` and `y` are the center. */
+export type Box = Size & { x: number; y: number };
+
+export function getRotatedSize({ width, height }: Size, rotationDegrees: number): Size {
+  const sine = Math.abs(Math.sin((rotationDegrees * Math.PI) / 180));
+  const cosine = Math.abs(Math.cos((rotationDegrees * Math.PI) / 180));
+  return { width: width * cosine + height * sine, height: width * sine + height * cosine };
+}
+
+/** Returns the axis-aligned bounds of a placement as fractions of the canvas width and height. */
+export function getPlacementBounds(placement: CollagePlacement, aspectRatio: number): Box {
+  const size = { width: placement.width, height: placement.width / aspectRatio };
+  const { width, height } = getRotatedSize(size, placement.rotation);
+  return { x: placement.x, y: placement.y, width, height: height * CANVAS_ASPECT_RATIO };
+}
+
+export function getOverlapArea(first: Box, second: Box): number {
+  const width = (first.width + second.width) / 2 - Math.abs(first.x - second.x);
+  const height = (first.height + second.height) / 2 - Math.abs(first.y - second.y);
+  return (
+    clamp(width, 0, Math.min(first.width, second.width)) *
+    clamp(height, 0, Math.min(first.height, second.height))
+  );
+}
+
+export function sum(values: number[]): number {
+  return values.reduce((total, value) => total + value, 0);
+}
+
+export function clamp(value: number, minimum: number, maximum: number): number {
+  'worklet';
+  return Math.min(Math.max(value, minimum), maximum);
+}
+
+/** Keeps a placement on the canvas at a usable size. Gestures call it on the UI thread. */
+export function clampPlacement(placement: CollagePlacement, aspectRatio: number): CollagePlacement {
+  'worklet';
+  const widthPerLongerSide = Math.min(1, aspectRatio);
+  return {
+    itemId: placement.itemId,
+    x: clamp(placement.x, MIN_CENTER_INSET, 1 - MIN_CENTER_INSET),
+    y: clamp(placement.y, MIN_CENTER_INSET, 1 - MIN_CENTER_INSET),
+    width: clamp(placement.width, MIN_ITEM_SIDE * widthPerLongerSide, MAX_ITEM_SIDE * widthPerLongerSide),
+    rotation: placement.rotation % 360,
+  };
+}
