@@ -1,0 +1,155 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { ApiClient, ImageSize } from '../api/apiClient';
+import type { PhotoFiles } from '../device/deviceServices';
+import type { RecordTable } from '../sync/recordTables';
+import type { SyncState } from '../sync/syncEngine';
+import type { DeviceStatus } from '../sync/syncScheduler';
+
+const MAX_CONCURRENT_DOWNLOADS = 3;
+const DOWNLOAD_TIMEOUT_MS = 60_000;
+const RETRY_DELAY_MS = 60_000;
+
+type ImageReference = { key: string; size: ImageSize };
+
+export type ImageCache = {
+  /** `paths` holds the downloaded files; it is undefined until the directory has been listed. */
+  store: StoreApi<{ paths: ReadonlySet<string> | undefined }>;
+  getPath: (key: string, size: ImageSize) => string;
+  /** Resolves to the URI of a local copy of the full image, downloading it if needed. */
+  getLocalUri: (key: string) => Promise<string>;
+};
+
+type ImageCacheOptions = {
+  apiClient: ApiClient;
+  photoFiles: PhotoFiles;
+  directory: string;
+  recordStore: StoreApi<SyncState>;
+  deviceStatusStore: StoreApi<DeviceStatus>;
+  signal: AbortSignal;
+  onError: (error: unknown) => void;
+};
+
+/** Thumbnails come first, because they make the whole closet usable offline soonest. */
+function listOfflineImages(items: RecordTable<'item'>): ImageReference[] {
+  const keys = [...items.values()]
+    .filter((item) => item.status !== 'processing')
+    .map((item) => item.cutoutImageKey ?? item.originalImageKey);
+  return (['thumbnail', 'full'] as const).flatMap((size) => keys.map((key) => ({ key, size })));
+}
+
+function listReferencedKeys(items: RecordTable<'item'>): string[] {
+  return [...items.values()]
+    .flatMap((item) => [item.cutoutImageKey, item.originalImageKey, item.fullBodyImageKey])
+    .filter((key) => key !== null);
+}
+
+/** Keeps a copy of every item's image in `directory`, because expo-image's own cache can be evicted. */
+export function startImageCache(options: ImageCacheOptions): ImageCache {
+  const { apiClient, photoFiles, directory, recordStore, deviceStatusStore, signal, onError } = options;
+  const store: ImageCache['store'] = createStore(() => ({ paths: undefined }));
+  const activeDownloads = new Map<string, Promise<void>>();
+  let backlog: ImageReference[] = [];
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  const getPath: ImageCache['getPath'] = (key, size) => `${directory}/${key}.${size}`;
+  const hasPath = (path: string): boolean => store.getState().paths?.has(path) ?? false;
+
+  async function fetchImage({ key, size }: ImageReference, path: string): Promise<void> {
+    const controller = new AbortController();
+    const abortDownload = (): void => controller.abort();
+    const timer = setTimeout(abortDownload, DOWNLOAD_TIMEOUT_MS);
+    signal.addEventListener('abort', abortDownload);
+    try {
+      const url = apiClient.getMediaUrl(key, size);
+      await photoFiles.downloadFile({
+        url,
+        path,
+        headers: apiClient.getAuthHeaders(),
+        signal: controller.signal,
+      });
+      store.setState(({ paths }) => ({ paths: new Set(paths).add(path) }));
+    } finally {
+      clearTimeout(timer);
+      signal.removeEventListener('abort', abortDownload);
+    }
+  }
+
+  function downloadImage(image: ImageReference): Promise<void> {
+    const path = getPath(image.key, image.size);
+    const download =
+      activeDownloads.get(path) ??
+      fetchImage(image, path).finally(() => {
+        activeDownloads.delete(path);
+        startDownloads();
+      });
+    activeDownloads.set(path, download);
+    return download;
+  }
+
+  function scheduleRetry(): void {
+    if (!signal.aborted) retryTimer ??= setTimeout(reconcileFiles, RETRY_DELAY_MS);
+  }
+
+  function startDownloads(): void {
+    while (activeDownloads.size < MAX_CONCURRENT_DOWNLOADS && deviceStatusStore.getState().isOnline) {
+      const image = backlog.shift();
+      if (!image || signal.aborted) return;
+      if (!hasPath(getPath(image.key, image.size))) downloadImage(image).catch(scheduleRetry);
+    }
+  }
+
+  function pruneFiles(paths: ReadonlySet<string>, items: RecordTable<'item'>): void {
+    const referencedPaths = new Set(
+      listReferencedKeys(items).flatMap((key) => [getPath(key, 'thumbnail'), getPath(key, 'full')]),
+    );
+    const unusedPaths = [...paths].filter((path) => !referencedPaths.has(path));
+    if (unusedPaths.length === 0) return;
+    store.setState({ paths: new Set([...paths].filter((path) => referencedPaths.has(path))) });
+    Promise.all(unusedPaths.map((path) => photoFiles.deleteFile(path))).catch(onError);
+  }
+
+  function reconcileFiles(): void {
+    clearTimeout(retryTimer);
+    retryTimer = undefined;
+    const { paths } = store.getState();
+    const { serverRecords, hasSynced } = recordStore.getState();
+    if (!paths || !hasSynced || signal.aborted) return;
+    pruneFiles(paths, serverRecords.item);
+    backlog = listOfflineImages(serverRecords.item).filter(({ key, size }) => !paths.has(getPath(key, size)));
+    startDownloads();
+  }
+
+  const unsubscribeFromRecords = recordStore.subscribe((state, previousState) => {
+    const hasItemChanges = state.serverRecords.item !== previousState.serverRecords.item;
+    if (hasItemChanges || state.hasSynced !== previousState.hasSynced) reconcileFiles();
+  });
+  const unsubscribeFromDevice = deviceStatusStore.subscribe(({ isOnline }, previousStatus) => {
+    if (isOnline && !previousStatus.isOnline) reconcileFiles();
+  });
+  signal.addEventListener('abort', () => {
+    clearTimeout(retryTimer);
+    unsubscribeFromRecords();
+    unsubscribeFromDevice();
+  });
+
+  void photoFiles
+    .listFiles(directory)
+    .catch((error: unknown) => {
+      onError(error);
+      return [];
+    })
+    .then((paths) => {
+      store.setState({ paths: new Set(paths) });
+      reconcileFiles();
+    });
+
+  return {
+    store,
+    getPath,
+    getLocalUri: async (key) => {
+      const path = getPath(key, 'full');
+      if (!hasPath(path)) await downloadImage({ key, size: 'full' });
+      return photoFiles.getUri(path);
+    },
+  };
+}
