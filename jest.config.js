@@ -1,5 +1,5 @@
 const sharedOptions = {
-  roots: ['<rootDir>/src', '<rootDir>/test'],
+  modulePathIgnorePatterns: ['<rootDir>/server', '<rootDir>/dev/dist'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setUpJest.ts'],
 };

@@ -59,8 +59,8 @@ export function createFakeDeviceServices(api: FakeApi): FakeDeviceServices {
       deleteItem: jest.fn(async (key) => void secrets.delete(key)),
     },
     photoPicker: {
-      takePhoto: jest.fn(async () => ({ status: 'picked', uris: ['file:///camera.jpg'] })),
-      pickFromGallery: jest.fn(async () => ({ status: 'picked', uris: ['file:///gallery.jpg'] })),
+      takePhoto: jest.fn(async () => ({ status: 'picked' as const, uris: ['file:///camera.jpg'] })),
+      pickFromGallery: jest.fn(async () => ({ status: 'picked' as const, uris: ['file:///gallery.jpg'] })),
       getPendingPhotoUris: jest.fn(async () => []),
     },
     photoFiles: createFakePhotoFiles(api, filePaths),
@@ -70,12 +70,12 @@ export function createFakeDeviceServices(api: FakeApi): FakeDeviceServices {
     datePicker: { DatePicker: FakeDatePicker },
     location: {
       getPermissionStatus: jest.fn(async () => 'undetermined'),
-      getCurrentLocation: jest.fn(async () => ({ status: 'located', lat: 52.52, lon: 13.405 })),
+      getCurrentLocation: jest.fn(async () => ({ status: 'located', lat: 52.52, lon: 13.405 }) as const),
     },
     notifications: {
       getPermissionStatus: jest.fn(async () => 'undetermined'),
       requestPermission: jest.fn(async () => 'granted'),
-      getPushToken: jest.fn(async () => ({ token: 'push-token', platform: 'ios' })),
+      getPushToken: jest.fn(async () => ({ token: 'push-token', platform: 'ios' }) as const),
       addTapListener: jest.fn(() => () => {}),
     },
     crashReporter: { recordError: jest.fn() },

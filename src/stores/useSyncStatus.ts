@@ -1,6 +1,7 @@
-import { useStore } from 'zustand';
+import { createStore, useStore } from 'zustand';
 import { getErrorMessage } from '../services/api/errorMessages';
-import { useAppStores, useUserStores } from './AppStoresContext';
+import type { SyncState } from '../services/sync/syncEngine';
+import { useAppStores } from './AppStoresContext';
 
 export type SyncStatus = {
   isOnline: boolean;
@@ -14,12 +15,19 @@ export type SyncStatus = {
   syncNow: () => Promise<void>;
 };
 
+const SIGNED_OUT_STORES = {
+  recordStore: createStore<Pick<SyncState, 'hasSynced' | 'edits'>>(() => ({ hasSynced: false, edits: [] })),
+  syncErrorStore: createStore<{ error: unknown }>(() => ({ error: null })),
+  syncNow: () => Promise.resolve(),
+};
+
 export function useIsOnline(): boolean {
   return useStore(useAppStores().deviceStatusStore, (state) => state.isOnline);
 }
 
 export function useSyncStatus(): SyncStatus {
-  const { recordStore, syncErrorStore, syncNow } = useUserStores();
+  const userStores = useStore(useAppStores().sessionStore, (state) => state.userStores);
+  const { recordStore, syncErrorStore, syncNow } = userStores ?? SIGNED_OUT_STORES;
   return {
     isOnline: useIsOnline(),
     hasSynced: useStore(recordStore, (state) => state.hasSynced),
