@@ -12,7 +12,6 @@ export type TabParamList = {
 };
 
 export type StackParamList = {
-  SignIn: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 
   Review: undefined;

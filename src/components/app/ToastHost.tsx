@@ -1,0 +1,61 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCurrentToast, useToast } from '../../stores/useToast';
+import { colors } from '../../styles/colors';
+import { radii, shadows, sizes, spacing } from '../../styles/metrics';
+import { AppText } from '../common/AppText';
+import { Touchable } from '../common/Touchable';
+
+// Clears the tab bar and a screen's BottomBar.
+const BOTTOM_CLEARANCE = sizes.button + spacing.xl;
+
+export function ToastHost(): ReactElement | null {
+  const toast = useCurrentToast();
+  const { pressToastAction } = useToast();
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (toast) AccessibilityInfo.announceForAccessibility(toast.message);
+  }, [toast]);
+
+  if (!toast) return null;
+  return (
+    <Animated.View
+      key={toast.id}
+      entering={FadeIn}
+      pointerEvents="box-none"
+      style={[styles.container, { bottom: Math.max(insets.bottom, spacing.md) + BOTTOM_CLEARANCE }]}
+    >
+      <View role="status" pointerEvents={toast.actionLabel ? 'box-none' : 'none'} style={styles.toast}>
+        <AppText variant="bodyMedium" color="textInverse" style={styles.message}>
+          {toast.message}
+        </AppText>
+        {toast.actionLabel && (
+          <Touchable onPress={pressToastAction} style={styles.action}>
+            <AppText variant="bodyStrong" color="textInverse" style={styles.actionLabel}>
+              {toast.actionLabel}
+            </AppText>
+          </Touchable>
+        )}
+      </View>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { position: 'absolute', left: spacing.gutter, right: spacing.gutter, alignItems: 'center' },
+  toast: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.button,
+    backgroundColor: colors.textPrimary,
+    boxShadow: shadows.floating,
+  },
+  message: { flexShrink: 1, paddingVertical: spacing.md },
+  action: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingLeft: spacing.lg },
+  actionLabel: { textDecorationLine: 'underline' },
+});

@@ -1,0 +1,38 @@
+import { useLinkTo, type LinkingOptions } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { useDeviceServices } from '../stores/AppStoresContext';
+import type { StackParamList } from '../types/navigation';
+
+const LINK_PREFIX = 'hemline://';
+
+export const linking: LinkingOptions<StackParamList> = {
+  prefixes: [LINK_PREFIX],
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: {
+          Closet: 'closet',
+          Outfits: 'outfits',
+          Calendar: 'calendar',
+          Stylist: 'stylist',
+          Insights: 'insights',
+        },
+      },
+      Review: 'review',
+      ItemDetail: 'items/:itemId',
+      OutfitDetail: 'outfits/:outfitId',
+      TryOnResult: 'try-on/:jobId',
+      Settings: 'settings',
+      NotificationSettings: 'settings/notifications',
+    },
+  },
+};
+
+/** Opens the screen that a tapped notification links to. Call it within the navigator. */
+export function useNotificationLinks(): void {
+  const { notifications } = useDeviceServices();
+  const linkTo = useLinkTo();
+  const openLink = useEffectEvent((url: string) => linkTo(url.replace(LINK_PREFIX, '/')));
+  useEffect(() => notifications.addTapListener((url) => openLink(url)), [notifications]);
+}

@@ -1,0 +1,3 @@
+export function CalendarEntryEditorScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CalendarSearchScreen(): null {
+  return null;
+}

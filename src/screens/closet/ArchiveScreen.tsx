@@ -1,0 +1,3 @@
+export function ArchiveScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ClosetScreen(): null {
+  return null;
+}

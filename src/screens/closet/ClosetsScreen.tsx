@@ -1,0 +1,3 @@
+export function ClosetsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LabelsScreen(): null {
+  return null;
+}

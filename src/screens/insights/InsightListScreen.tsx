@@ -1,0 +1,3 @@
+export function InsightListScreen(): null {
+  return null;
+}

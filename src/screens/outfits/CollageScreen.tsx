@@ -1,0 +1,3 @@
+export function CollageScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function OutfitBuilderScreen(): null {
+  return null;
+}

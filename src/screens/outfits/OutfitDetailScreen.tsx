@@ -1,0 +1,3 @@
+export function OutfitDetailScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function OutfitsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CropScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function StylistScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TryOnResultScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TryOnScreen(): null {
+  return null;
+}
