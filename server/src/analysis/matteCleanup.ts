@@ -1,39 +1,89 @@
-import { removeSmallComponents } from './connectedComponents.ts';
+import { findConnectedComponents, removeSmallComponents } from './connectedComponents.ts';
 import { findMaskBounds, type Mask } from './pixels.ts';
 
-/** Coverage up to this value is background residue. */
-const RESIDUE_COVERAGE = 70;
-/** Coverage from this value is garment. Values between the two form the soft edge. */
-const OPAQUE_COVERAGE = 170;
+/** Coverage up to `residue` is background, from `opaque` it is garment, and between is the soft edge. */
+type CoverageRange = { residue: number; opaque: number };
+
+const CONFIDENT_RANGE: CoverageRange = { residue: 70, opaque: 170 };
+/** For a matte in which ISNet found the outline but left much of the fabric faint. */
+const FAINT_RANGE: CoverageRange = { residue: 8, opaque: 24 };
+const MAX_CONFIDENT_FAINT_AREA_RATIO = 0.2;
+/** A matte with less opaque area than this fraction of the photo shows no object, only texture. */
+const MIN_OPAQUE_FRACTION = 0.005;
+
 /** Low enough to keep the second shoe of a pair that is partly hidden. */
 const MIN_COMPONENT_AREA_RATIO = 0.15;
+
+/** Real openings, such as a bag's handle, have a coverage near 0. Prints and stripes do not. */
+const MAX_OPENING_COVERAGE = 2;
+const MIN_OPENING_FRACTION = 0.3;
 
 // A hanger's hook, in fractions of the garment's width and height.
 const MAX_HOOK_WIDTH = 0.16;
 const MAX_HOOK_STEM_WIDTH = 0.04;
-const MIN_HOOK_HEIGHT = 0.025;
+const MIN_HOOK_HEIGHT = 0.02;
 const MAX_HOOK_HEIGHT = 0.25;
 
-function stretchCoverage(matte: Mask): Mask {
-  const gain = 255 / (OPAQUE_COVERAGE - RESIDUE_COVERAGE);
+function chooseCoverageRange({ data }: Mask): CoverageRange {
+  let opaqueArea = 0;
+  let faintArea = 0;
+  for (let index = 0; index < data.length; index++) {
+    if (data[index]! >= CONFIDENT_RANGE.opaque) opaqueArea++;
+    else if (data[index]! >= FAINT_RANGE.opaque) faintArea++;
+  }
+  const hasObject = opaqueArea >= data.length * MIN_OPAQUE_FRACTION;
+  const isFaint = faintArea > opaqueArea * MAX_CONFIDENT_FAINT_AREA_RATIO;
+  return hasObject && isFaint ? FAINT_RANGE : CONFIDENT_RANGE;
+}
+
+function stretchCoverage(matte: Mask, { residue, opaque }: CoverageRange): Mask {
+  const gain = 255 / (opaque - residue);
   const clamped = new Uint8ClampedArray(matte.data.length);
   for (let index = 0; index < clamped.length; index++) {
-    clamped[index] = (matte.data[index]! - RESIDUE_COVERAGE) * gain;
+    clamped[index] = (matte.data[index]! - residue) * gain;
   }
   return { ...matte, data: new Uint8Array(clamped.buffer) };
 }
 
-/** Clears a narrow shape above the garment that ends in a thin stem. Straps and handles are wider. */
+/** Makes each translucent region of `mask` opaque, unless `matte` shows background through it. */
+function fillFalseHoles(mask: Mask, matte: Mask): Mask {
+  const transparency = new Uint8Array(mask.data.length);
+  for (let index = 0; index < transparency.length; index++) {
+    transparency[index] = 255 - mask.data[index]!;
+  }
+  const { componentIndices, areas } = findConnectedComponents({ ...mask, data: transparency }, 1);
+  const openAreas = new Int32Array(areas.length);
+  for (let index = 0; index < transparency.length; index++) {
+    const x = index % mask.width;
+    const isOnBorder =
+      x === 0 || x === mask.width - 1 || index < mask.width || index >= mask.data.length - mask.width;
+    const componentIndex = componentIndices[index]!;
+    if (componentIndex < 0) continue;
+    if (isOnBorder) openAreas[componentIndex] = areas[componentIndex]!;
+    else if (matte.data[index]! <= MAX_OPENING_COVERAGE) openAreas[componentIndex]!++;
+  }
+  const isFalseHole = areas.map((area, index) => openAreas[index]! < area * MIN_OPENING_FRACTION);
+  const data = mask.data.slice();
+  for (let index = 0; index < data.length; index++) {
+    const componentIndex = componentIndices[index]!;
+    if (componentIndex >= 0 && isFalseHole[componentIndex]) data[index] = 255;
+  }
+  return { ...mask, data };
+}
+
+/** Clears a narrow shape above the garment that ends in a stem. Straps and handles are wider. */
 function removeHangerHook(mask: Mask): Mask {
   const bounds = findMaskBounds(mask);
   if (!bounds) return mask;
   let stemRow = 0;
+  let previousExtent = 0;
   for (let row = 0; row < bounds.height * MAX_HOOK_HEIGHT; row++) {
     const start = (bounds.top + row) * mask.width;
     const pixels = mask.data.subarray(start, start + mask.width);
     const extent = pixels.findLastIndex(Boolean) - pixels.findIndex(Boolean);
     if (extent > bounds.width * MAX_HOOK_WIDTH) break;
-    if (extent < bounds.width * MAX_HOOK_STEM_WIDTH) stemRow = row;
+    if (extent < previousExtent || extent < bounds.width * MAX_HOOK_STEM_WIDTH) stemRow = row;
+    previousExtent = extent;
   }
   if (stemRow < bounds.height * MIN_HOOK_HEIGHT) return mask;
   return { ...mask, data: mask.data.slice().fill(0, 0, (bounds.top + stemRow + 1) * mask.width) };
@@ -41,5 +91,7 @@ function removeHangerHook(mask: Mask): Mask {
 
 /** Makes the garment opaque, and removes residue, stray objects and a hanger's hook. */
 export function cleanMatte(matte: Mask): Mask {
-  return removeHangerHook(removeSmallComponents(stretchCoverage(matte), 1, MIN_COMPONENT_AREA_RATIO));
+  const stretched = stretchCoverage(matte, chooseCoverageRange(matte));
+  const garment = removeSmallComponents(stretched, 1, MIN_COMPONENT_AREA_RATIO);
+  return removeHangerHook(fillFalseHoles(garment, matte));
 }

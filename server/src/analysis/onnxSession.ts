@@ -13,6 +13,8 @@ export function createOnnxSession(
 ): Promise<InferenceSession> {
   return InferenceSession.create(model, {
     intraOpNumThreads: threadCount,
+    // Memory patterns add 600 MB to ISNet's footprint and do not make it faster.
+    enableMemPattern: false,
     // Idle threads that spin take cores from image encoding, the other sessions and the API.
     extra: { session: { intra_op: { allow_spinning: '0' } } },
   });

@@ -5,7 +5,7 @@ export type ColorCluster = { center: Oklab; samples: Oklab[] };
 const INITIAL_CLUSTER_COUNT = 6;
 const ITERATION_COUNT = 6;
 /** Folds and shadows change lightness much more than hue, so lightness counts for less. */
-const LIGHTNESS_WEIGHT = 0.25;
+const LIGHTNESS_WEIGHT = 0.2;
 const MAX_MERGE_DISTANCE = 0.06;
 
 function measureDistance(first: Oklab, second: Oklab): number {

@@ -11,19 +11,21 @@ const RED_HUES: Range = [345, 38];
 /** Regions of Oklch space. The first match names the color. */
 const COLOR_REGIONS: ColorRegion[] = [
   // Denim and navy are nearly gray in a photo, so a little blue is enough.
-  { name: 'navy', hue: BLUE_HUES, chroma: [0.024, 0.13], lightness: [0, 0.4] },
+  { name: 'navy', hue: BLUE_HUES, chroma: [0.021, 0.13], lightness: [0, 0.4] },
   { name: 'blue', hue: BLUE_HUES, chroma: [0.018, 1], lightness: [0.4, 0.72] },
 
-  { name: 'black', chroma: [0, 0.026], lightness: [0, 0.37] },
+  { name: 'black', chroma: [0, 0.026], lightness: [0, 0.39] },
   { name: 'cream', hue: [65, 115], chroma: [0.026, 0.065], lightness: [0.87, 2] },
   { name: 'white', chroma: [0, 0.026], lightness: [0.8, 2] },
   { name: 'gray', chroma: [0, 0.022] },
 
   { name: 'beige', hue: [45, 105], chroma: [0, 0.085], lightness: [0.62, 2] },
+  { name: 'yellow', hue: [66, 114], chroma: [0.1, 0.14], lightness: [0.57, 2] },
   { name: 'olive', hue: [90, 135], chroma: [0, 0.11], lightness: [0, 0.64] },
   { name: 'brown', hue: [38, 90], chroma: [0, 0.125], lightness: [0, 0.66] },
   { name: 'brown', hue: [20, 38], chroma: [0, 0.06], lightness: [0, 0.6] },
   { name: 'burgundy', hue: [340, 38], lightness: [0, 0.43] },
+  { name: 'red', hue: [12, 34], chroma: [0.19, 1] },
   { name: 'red', hue: [10, 38], chroma: [0.11, 1], lightness: [0, 0.68] },
   { name: 'burgundy', hue: RED_HUES, chroma: [0, 0.15], lightness: [0, 0.52] },
   { name: 'orange', hue: [32, 74], chroma: [0.1, 1] },
