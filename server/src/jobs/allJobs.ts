@@ -1,0 +1,6 @@
+import { accountJobs } from '../account/jobs.ts';
+import { notificationJobs } from '../notifications/jobs.ts';
+import { tryOnJobs } from '../tryOn/jobs.ts';
+import type { Job } from './job.ts';
+
+export const ALL_JOBS: Job[] = [...tryOnJobs, ...notificationJobs, ...accountJobs];
