@@ -107,3 +107,14 @@ export function moveToLayer(layout: CollageLayout, itemId: string, layer: 'front
   const others = layout.placements.filter((placement) => placement.itemId !== itemId);
   return { ...layout, placements: layer === 'front' ? [...others, ...moved] : [...moved, ...others] };
 }
+
+/** Pairs each placement with its item, back to front. */
+export function listPlacedItems(
+  items: Item[],
+  layout: CollageLayout,
+): { item: Item; placement: CollagePlacement }[] {
+  return layout.placements.flatMap((placement) => {
+    const item = items.find(({ id }) => id === placement.itemId);
+    return item ? [{ item, placement }] : [];
+  });
+}
