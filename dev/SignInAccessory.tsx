@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
 import { AppText } from '../src/components/common/AppText';
 import { Button } from '../src/components/common/Button';
-import { useSession } from '../src/stores/sessionStore';
+import { useSession } from '../src/stores/useSession';
 import { spacing } from '../src/styles/metrics';
 
 type Props = { apiBaseUrl: string };
