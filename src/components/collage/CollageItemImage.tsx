@@ -1,23 +1,15 @@
-import { Image, type ImageProps } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { getItemImageKey } from '../../domain/itemImage';
 import type { ImageSize } from '../../services/api/apiClient';
-import { useImageSource } from '../../stores/useImageSource';
 import type { Item } from '../../types/records';
+import { StoredImage } from '../common/StoredImage';
 
-type Props = Pick<ImageProps, 'onLoad' | 'onError' | 'allowDownscaling' | 'testID'> & {
-  item: Item;
-  imageSize: ImageSize;
-};
+type Props = { item: Item; imageSize: ImageSize };
 
-/** Fills a parent that has the image's own aspect ratio. It has no fade, so a capture is never half drawn. */
-export function CollageItemImage({ item, imageSize, ...imageProps }: Props): ReactElement {
-  const imageKey = getItemImageKey(item);
-  const source = useImageSource(imageKey, imageSize);
-  return (
-    <Image source={source} recyclingKey={imageKey} contentFit="fill" style={styles.image} {...imageProps} />
-  );
+/** Fills a parent that has the image's own aspect ratio. */
+export function CollageItemImage({ item, imageSize }: Props): ReactElement {
+  return <StoredImage imageKey={getItemImageKey(item)} size={imageSize} style={styles.image} />;
 }
 
 const styles = StyleSheet.create({
