@@ -6,7 +6,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './components/app/ErrorBoundary';
 import { ToastHost } from './components/app/ToastHost';
-import { RootNavigator } from './navigation/RootNavigator';
+import { RootNavigator, type RootNavigatorProps } from './navigation/RootNavigator';
 import { useSignInLink } from './navigation/useSignInLink';
 import { FirstSyncScreen } from './screens/signIn/FirstSyncScreen';
 import { SignInScreen } from './screens/signIn/SignInScreen';
@@ -16,9 +16,9 @@ import { useSession } from './stores/useSession';
 import { useSyncStatus } from './stores/useSyncStatus';
 import { layoutStyles } from './styles/layoutStyles';
 
-type Props = { stores: AppStores; signInAccessory?: ReactNode };
+type Props = RootNavigatorProps & { stores: AppStores; signInAccessory?: ReactNode };
 
-export function AppRoot({ stores, signInAccessory }: Props): ReactElement {
+export function AppRoot({ stores, ...contentProps }: Props): ReactElement {
   return (
     <GestureHandlerRootView style={layoutStyles.fill}>
       <SafeAreaProvider>
@@ -26,7 +26,7 @@ export function AppRoot({ stores, signInAccessory }: Props): ReactElement {
           <AppStoresProvider stores={stores}>
             <StatusBar style="dark" />
             <ErrorBoundary onError={stores.reportError}>
-              <SessionContent signInAccessory={signInAccessory} />
+              <SessionContent {...contentProps} />
               <ToastHost />
             </ErrorBoundary>
           </AppStoresProvider>
@@ -36,8 +36,9 @@ export function AppRoot({ stores, signInAccessory }: Props): ReactElement {
   );
 }
 
-function SessionContent({ signInAccessory }: Pick<Props, 'signInAccessory'>): ReactElement | null {
+function SessionContent({ signInAccessory, navigationRef }: Omit<Props, 'stores'>): ReactElement | null {
   const { status } = useSession();
+  const { hasSynced } = useSyncStatus();
   const signInLink = useSignInLink();
 
   useEffect(() => {
@@ -46,10 +47,5 @@ function SessionContent({ signInAccessory }: Pick<Props, 'signInAccessory'>): Re
 
   if (status === 'restoring') return null;
   if (status === 'signedOut') return <SignInScreen signInLink={signInLink} accessory={signInAccessory} />;
-  return <SignedInContent />;
-}
-
-function SignedInContent(): ReactElement {
-  const { hasSynced } = useSyncStatus();
-  return hasSynced ? <RootNavigator /> : <FirstSyncScreen />;
+  return hasSynced ? <RootNavigator navigationRef={navigationRef} /> : <FirstSyncScreen />;
 }

@@ -1,7 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, type NavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { CalendarEntryEditorScreen } from '../screens/calendar/CalendarEntryEditorScreen';
 import { CalendarSearchScreen } from '../screens/calendar/CalendarSearchScreen';
 import { ArchiveScreen } from '../screens/closet/ArchiveScreen';
@@ -29,9 +29,11 @@ const Stack = createNativeStackNavigator<StackParamList>();
 
 const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.background } };
 
-export function RootNavigator(): ReactElement {
+export type RootNavigatorProps = { navigationRef?: Ref<NavigationContainerRef<StackParamList>> };
+
+export function RootNavigator({ navigationRef }: RootNavigatorProps): ReactElement {
   return (
-    <NavigationContainer theme={theme} linking={linking}>
+    <NavigationContainer ref={navigationRef} theme={theme} linking={linking}>
       <BottomSheetModalProvider>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
