@@ -1,33 +1,13 @@
 import { defineConfig } from '@playwright/test';
 import { execSync } from 'node:child_process';
-import { getServerEnvironment, getServerUrl, PREVIEW_PORT, PREVIEW_URL } from './e2e/support/environment';
+import { PREVIEW_PORT, PREVIEW_URL } from './e2e/support/environment';
 import { LARGE_PHONE } from './e2e/support/phones';
-
-const STARTUP_TIMEOUT_MS = 600_000;
-const GRACEFUL_SHUTDOWN = { signal: 'SIGTERM', timeout: 5000 } as const;
 
 const exportCommand = 'expo export --platform web --no-minify --output-dir dist dev';
 const serveCommand = `sirv dev/dist --single --quiet --port ${PREVIEW_PORT}`;
 
-const apiServers = (['fake', 'real'] as const).map((aiImplementation) => ({
-  name: `${aiImplementation} server`,
-  command: 'tsx e2e/scripts/dropTestDatabase.ts && npm run dev --prefix server',
-  env: getServerEnvironment(aiImplementation),
-  url: `${getServerUrl(aiImplementation)}/health`,
-  timeout: STARTUP_TIMEOUT_MS,
-  gracefulShutdown: GRACEFUL_SHUTDOWN,
-}));
-
-const previewServer = {
-  name: 'preview',
-  command: process.env.E2E_SKIP_EXPORT ? serveCommand : `${exportCommand} && ${serveCommand}`,
-  env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-  url: PREVIEW_URL,
-  timeout: STARTUP_TIMEOUT_MS,
-};
-
 export default defineConfig({
-  // Tests share each server's forecast.
+  // Tests share one dev server and its forecast.
   workers: 1,
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,
@@ -42,11 +22,18 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH ?? execSync('command -v chromium').toString().trim(),
+      // Phones do not hint text; hinting would distort its spacing.
+      args: ['--font-render-hinting=none'],
     },
   },
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },
     { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 300_000, use: { deviceScaleFactor: 2 } },
   ],
-  webServer: [previewServer, ...apiServers],
+  webServer: {
+    command: process.env.E2E_SKIP_EXPORT ? serveCommand : `${exportCommand} && ${serveCommand}`,
+    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    url: PREVIEW_URL,
+    timeout: 600_000,
+  },
 });

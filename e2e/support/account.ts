@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import { createApiClient, getResponseData, type ApiClient } from '../../src/services/api/apiClient';
 import type { Entity, EntityRecord, Schemas, User, WritableFields } from '../../src/types/records';
-import { createGarmentPhoto, type Photo } from './photos';
+import { createUniquePhoto, type Photo } from './photos';
 
 /** A user seen through the API, for arranging records and reading what the server holds. */
 export type Account = {
@@ -70,10 +70,7 @@ export async function openAccount(page: Page, serverUrl: string, signInToken: st
     async createItem(fields, photo) {
       const id = randomUUID();
       const [closet] = await account.getRecords('closet');
-      const originalImageKey = await account.uploadPhoto(
-        photo ?? (await createGarmentPhoto(page)),
-        'garment',
-      );
+      const originalImageKey = await account.uploadPhoto(photo ?? (await createUniquePhoto(page)), 'garment');
       await apiClient.POST('/items/{id}/process', {
         params: { path: { id } },
         body: {

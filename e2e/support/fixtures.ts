@@ -1,11 +1,16 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { createDevice, type Device } from './device';
 import { connectDevServer, type DevServer } from './devServer';
-import { getServerUrl, type AiImplementation } from './environment';
+import { startDevServerProcess, type AiImplementation } from './devServerProcess';
+import { SERVER_URL } from './environment';
+
+type WorkerFixtures = {
+  /** At the top of a spec, `test.use({ aiImplementation: 'real' })` selects the real analyzer, stylist and renderer. */
+  aiImplementation: AiImplementation;
+  serverUrl: string;
+};
 
 type Fixtures = {
-  /** `test.use({ aiImplementation: 'real' })` selects the server with the real analyzer, stylist and renderer. */
-  aiImplementation: AiImplementation;
   /** Whether the sign-in screen shows the demo button. */
   hasSignInAccessory: boolean;
   server: DevServer;
@@ -15,12 +20,21 @@ type Fixtures = {
   secondDevice: Device;
 };
 
-export const test = baseTest.extend<Fixtures>({
-  aiImplementation: ['fake', { option: true }],
+export const test = baseTest.extend<Fixtures, WorkerFixtures>({
+  aiImplementation: ['fake', { option: true, scope: 'worker' }],
+
+  serverUrl: [
+    async ({ aiImplementation }, provide) => {
+      const stopServer = await startDevServerProcess(aiImplementation);
+      await provide(SERVER_URL);
+      await stopServer();
+    },
+    { scope: 'worker', timeout: 120_000 },
+  ],
+
   hasSignInAccessory: [false, { option: true }],
 
-  server: ({ page, aiImplementation }, provide) =>
-    provide(connectDevServer(page, getServerUrl(aiImplementation))),
+  server: ({ page, serverUrl }, provide) => provide(connectDevServer(page, serverUrl)),
 
   device: [
     async ({ page, server, hasSignInAccessory }, provide) => {

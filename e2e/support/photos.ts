@@ -1,43 +1,40 @@
 import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
 
 export type Photo = { name: string; mimeType: string; buffer: Buffer };
 
-const T_SHIRT_PATH = 'M115 0q45 45 90 0l60 22 55 85-52 30-23-34v197H75V103l-23 34-52-30 55-85z';
+type FixtureName = 'shirt' | 'jeans' | 'dress' | 'boots' | 'jacket' | 'full-body' | 'wall';
 
-async function drawPhoto(page: Page, garmentPath: string, caption: string): Promise<Photo> {
-  const dataUrl = await page.evaluate(
-    (drawing) => {
-      const canvas = Object.assign(document.createElement('canvas'), { width: 480, height: 640 });
-      const context = canvas.getContext('2d');
-      if (!context) throw new Error('The canvas has no 2d context');
-      context.fillStyle = '#D8D2C6';
-      context.fillRect(0, 0, canvas.width, canvas.height);
-      context.translate(80, 170);
-      context.fillStyle = '#26355D';
-      context.fill(new Path2D(drawing.garmentPath));
-      context.fillStyle = '#4A5A88';
-      context.fillText(drawing.caption, 135, 280);
-      return canvas.toDataURL('image/jpeg');
+/** A drawn photo from e2e/fixtures. No analyzer finds a garment in `wall`. */
+export function readPhoto(fixtureName: FixtureName): Photo {
+  const name = `${fixtureName}.jpg`;
+  return { name, mimeType: 'image/jpeg', buffer: readFileSync(path.join(__dirname, '../fixtures', name)) };
+}
+
+/** The shirt photo with a random caption, so that no two are marked as duplicates. */
+export async function createUniquePhoto(page: Page): Promise<Photo> {
+  const caption = randomUUID();
+  const base64 = await page.evaluate(
+    async (input) => {
+      const bytes = Uint8Array.from(atob(input.base64), (character) => character.charCodeAt(0));
+      const image = await createImageBitmap(new Blob([bytes]), { resizeWidth: 480 });
+      const canvas = Object.assign(document.createElement('canvas'), {
+        width: image.width,
+        height: image.height,
+      });
+      canvas.getContext('2d')?.drawImage(image, 0, 0);
+      canvas.getContext('2d')?.fillText(input.caption, 4, 12);
+      return canvas.toDataURL('image/jpeg').replace(/^.*,/, '');
     },
-    { garmentPath, caption },
+    { base64: readPhoto('shirt').buffer.toString('base64'), caption },
   );
-  const buffer = Buffer.from(dataUrl.slice(dataUrl.indexOf(',') + 1), 'base64');
-  return { name: `${randomUUID()}.jpg`, mimeType: 'image/jpeg', buffer };
+  return { name: `${caption}.jpg`, mimeType: 'image/jpeg', buffer: Buffer.from(base64, 'base64') };
 }
 
-/** A navy T-shirt on a wall. Each has a different print, so that none is marked as a duplicate. */
-export function createGarmentPhoto(page: Page): Promise<Photo> {
-  return drawPhoto(page, T_SHIRT_PATH, randomUUID().slice(0, 8));
-}
-
-export function createGarmentPhotos(page: Page, photoCount: number): Promise<Photo[]> {
-  return Promise.all(Array.from({ length: photoCount }, () => createGarmentPhoto(page)));
-}
-
-/** A bare wall, in which no analyzer finds a garment. */
-export function createBlankPhoto(page: Page): Promise<Photo> {
-  return drawPhoto(page, '', '');
+export function createUniquePhotos(page: Page, photoCount: number): Promise<Photo[]> {
+  return Promise.all(Array.from({ length: photoCount }, () => createUniquePhoto(page)));
 }
 
 export function createUnreadablePhoto(): Photo {
