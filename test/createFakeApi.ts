@@ -8,8 +8,9 @@ import {
   type RecordTable,
   type RecordTables,
 } from '../src/services/sync/recordTables';
+import type { ProcessRequest } from '../src/services/uploads/uploadSubmission';
 import type { Entity, EntityRecord, ErrorCode, Schemas } from '../src/types/records';
-import { CLOSET_ID, createCloset, createUser, type RecordLists } from './recordFactories';
+import { CLOSET_ID, createCloset, createItem, createUser, type RecordLists } from './recordFactories';
 
 export const FAKE_API_URL = 'https://hemline.test';
 
@@ -116,6 +117,18 @@ export function createFakeApi(initialRecords: RecordLists = {}): FakeApi {
   }));
   api.handle('POST /auth/sign-out', () => ({ status: 204 }));
   api.handle<{ id: string }>('POST /media', ({ body }) => ({ body: { key: `media-${body.id}` } }));
+  api.handle<ProcessRequest>('POST /items/:id/process', ({ params: { id = '' }, body }) => {
+    const { requestId, ...fields } = body;
+    const item =
+      tables.item.get(id) ?? createItem({ ...fields, id, status: 'processing', cutoutImageKey: null });
+    if (item.processingRequestId !== requestId) {
+      const status = item.status === 'failed' ? 'processing' : item.status;
+      api.putRecords({
+        item: [{ ...item, status, isProcessing: true, failureReason: null, processingRequestId: requestId }],
+      });
+    }
+    return { status: 202 };
+  });
   api.handle('GET /sync', ({ query }) => {
     const changes = changeLog.slice(Number(query.get('since')));
     return {

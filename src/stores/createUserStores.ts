@@ -9,9 +9,11 @@ import type { UserStorage } from '../services/cache/userStorage';
 import { createSyncEngine } from '../services/sync/syncEngine';
 import { startSyncScheduler, type SyncScheduler } from '../services/sync/syncScheduler';
 import { uploadPhoto } from '../services/uploads/photoUpload';
+import { startUploadQueue, type UploadQueue } from '../services/uploads/uploadQueue';
 import type { ErrorCode, User } from '../types/records';
 import { createChatStore, type ChatStore } from './chatStore';
 import { createNotificationStore, type NotificationStore } from './notificationStore';
+import { createPhotoIntakeStore, type PhotoIntakeStore } from './photoIntakeStore';
 import { createRecordActions } from './recordActions';
 import { createShareStore, type ShareStore } from './shareStore';
 import type { AppDependencies, UserDependencies } from './storeDependencies';
@@ -24,6 +26,8 @@ export type UserStores = UserDependencies & {
   syncErrorStore: SyncScheduler['store'];
   closetSelectionStore: StoreApi<{ closetId: string | undefined }>;
   imageCache: ImageCache;
+  uploadQueue: UploadQueue;
+  photoIntakeStore: PhotoIntakeStore;
   weatherStore: WeatherStore;
   chatStore: ChatStore;
   tryOnStore: TryOnStore;
@@ -93,11 +97,20 @@ export function createUserStores(app: AppDependencies, { user, storage, signal }
     uploadImage: createImageUploader(app, directories.temporary, signal),
   };
   followDeviceTimeZone(dependencies);
+  const uploadQueue = startUploadQueue({
+    ...dependencies,
+    photoFiles: services.photoFiles,
+    directory: directories.uploads,
+    scheduler,
+    createId: randomUUID,
+  });
 
   return {
     ...dependencies,
     syncErrorStore: scheduler.store,
     closetSelectionStore,
+    uploadQueue,
+    photoIntakeStore: createPhotoIntakeStore(dependencies, uploadQueue),
     imageCache: startImageCache({
       apiClient,
       photoFiles: services.photoFiles,

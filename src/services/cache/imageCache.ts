@@ -51,7 +51,8 @@ export function startImageCache(options: ImageCacheOptions): ImageCache {
   let backlog: ImageReference[] = [];
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-  const getPath: ImageCache['getPath'] = (key, size) => `${directory}/${key}.${size}`;
+  // Decoders read the format from the content. The extension makes `preparePhoto` keep an original's alpha.
+  const getPath: ImageCache['getPath'] = (key, size) => `${directory}/${key}.${size}.webp`;
   const hasPath = (path: string): boolean => store.getState().paths?.has(path) ?? false;
 
   async function fetchImage({ key, size }: ImageReference, path: string): Promise<void> {

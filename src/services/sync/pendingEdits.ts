@@ -81,3 +81,9 @@ export function applyPendingEdits(tables: RecordTables, edits: readonly LocalEdi
   }
   return draft.getTables();
 }
+
+export function listDeletedItemIds(edits: readonly LocalEdit[]): Set<string> {
+  return new Set(
+    edits.filter((edit) => edit.entity === 'item' && edit.operation === 'delete').map(({ id }) => id),
+  );
+}
