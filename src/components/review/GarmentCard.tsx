@@ -16,7 +16,7 @@ import { cardStyles } from './cardStyles';
 import { FailedCardContent } from './FailedCardContent';
 import { GarmentMarker } from './GarmentMarker';
 import { PendingCardContent } from './PendingCardContent';
-import { PhotoRepairStatus } from './PhotoRepairStatus';
+import { PhotoRepairBanner } from './PhotoRepairBanner';
 import { ReadyCardContent } from './ReadyCardContent';
 
 const PHOTO_WIDTH_FRACTION = 0.27;
@@ -100,7 +100,7 @@ export function GarmentCard({
           {(card.state === 'uploadFailed' || card.state === 'failed') && <FailedCardContent card={card} />}
         </View>
       </View>
-      {readyItem && <PhotoRepairStatus item={readyItem} style={styles.repairStatus} />}
+      {readyItem && <PhotoRepairBanner item={readyItem} style={styles.repairStatus} />}
       <IconButton
         icon="close"
         label={`Discard ${name}`}

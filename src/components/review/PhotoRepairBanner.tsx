@@ -10,7 +10,7 @@ import { Banner } from '../common/Banner';
 type Props = { item: Item; style?: StyleProp<ViewStyle> };
 
 /** The progress or failure of an item's new photo. Renders nothing when there is none. */
-export function PhotoRepairStatus({ item, style }: Props): ReactElement | null {
+export function PhotoRepairBanner({ item, style }: Props): ReactElement | null {
   const { uploadQueue, recordActions } = useUserStores();
   const upload = useItemUpload(item.id);
   const isOnline = useIsOnline();
