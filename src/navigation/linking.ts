@@ -20,6 +20,8 @@ export const linking: LinkingOptions<StackParamList> = {
         },
       },
       Review: 'review',
+      Archive: 'archive',
+      Labels: 'labels',
       ItemDetail: 'items/:itemId',
       OutfitDetail: 'outfits/:outfitId',
       TryOnResult: 'try-on/:jobId',

@@ -5,6 +5,7 @@ import { layoutStyles } from '../../styles/layoutStyles';
 import { spacing } from '../../styles/metrics';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { SyncIndicator } from './SyncIndicator';
 
 type Props = {
   title: string | ReactElement;
@@ -16,21 +17,24 @@ type Props = {
 export function TabHeader({ title, children, hasSettingsButton = true }: Props): ReactElement {
   const navigation = useNavigation();
   return (
-    <View style={styles.header}>
-      <View style={layoutStyles.fill}>
-        {typeof title === 'string' ? (
-          <AppText role="heading" variant="title" numberOfLines={1}>
-            {title}
-          </AppText>
-        ) : (
-          title
+    <>
+      <View style={styles.header}>
+        <View style={layoutStyles.fill}>
+          {typeof title === 'string' ? (
+            <AppText role="heading" variant="title" numberOfLines={1}>
+              {title}
+            </AppText>
+          ) : (
+            title
+          )}
+        </View>
+        {children}
+        {hasSettingsButton && (
+          <IconButton icon="cog-outline" label="Settings" onPress={() => navigation.navigate('Settings')} />
         )}
       </View>
-      {children}
-      {hasSettingsButton && (
-        <IconButton icon="cog-outline" label="Settings" onPress={() => navigation.navigate('Settings')} />
-      )}
-    </View>
+      <SyncIndicator />
+    </>
   );
 }
 

@@ -1,3 +1,91 @@
-export function ItemEditorScreen(): null {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ItemForm } from '../../components/closet/ItemForm';
+import { useItemEditor } from '../../components/closet/useItemEditor';
+import { BottomBar } from '../../components/common/BottomBar';
+import { Button } from '../../components/common/Button';
+import { ItemImage } from '../../components/common/ItemImage';
+import { MissingRecordScreen } from '../../components/common/MissingRecordScreen';
+import { Screen } from '../../components/common/Screen';
+import { ScreenScrollView } from '../../components/common/ScreenScrollView';
+import { StackHeader } from '../../components/common/StackHeader';
+import { TextField } from '../../components/common/TextField';
+import { useDiscardGuard } from '../../components/common/useDiscardGuard';
+import { PhotoRepairSheet } from '../../components/review/PhotoRepairSheet';
+import { LIMITS } from '../../domain/limits';
+import { getItemName } from '../../domain/vocabulary';
+import { playSuccessHaptic } from '../../services/haptics';
+import { useRecord } from '../../stores/recordHooks';
+import { useToast } from '../../stores/useToast';
+import { layoutStyles } from '../../styles/layoutStyles';
+import { spacing } from '../../styles/metrics';
+import type { StackScreenProps } from '../../types/navigation';
+import type { Item } from '../../types/records';
+
+export function ItemEditorScreen({ route }: StackScreenProps<'ItemEditor'>): ReactElement {
+  const item = useRecord('item', route.params.itemId);
+  return item ? <ItemEditorContent item={item} /> : <MissingRecordScreen recordName="item" />;
 }
+
+function ItemEditorContent({ item }: { item: Item }): ReactElement {
+  const navigation = useNavigation();
+  const { showToast } = useToast();
+  const editor = useItemEditor(item);
+  const { discardSheet, allowLeaving } = useDiscardGuard(editor.hasChanges);
+  const [isRepairingPhoto, setIsRepairingPhoto] = useState(false);
+  const isInReview = item.status === 'review';
+
+  function saveItem(): void {
+    // The price field may be scrolled out of view.
+    if (!editor.saveDraft()) return showToast({ message: 'Check the price before saving' });
+    playSuccessHaptic();
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  return (
+    <Screen>
+      <StackHeader title={isInReview ? 'Review item' : 'Edit item'} backAction="close" />
+      <ScreenScrollView>
+        <View style={styles.summary}>
+          <ItemImage item={item} style={styles.image} />
+          <View style={layoutStyles.fill}>
+            <TextField
+              label="Name"
+              placeholder={getItemName({ ...editor.draft, name: '' })}
+              maxLength={LIMITS.itemNameLength}
+              value={editor.draft.name}
+              onChangeText={(name) => editor.updateDraft({ name })}
+            />
+            <Button
+              variant="neutral"
+              size="small"
+              icon="image-edit-outline"
+              label="Fix photo"
+              onPress={() => setIsRepairingPhoto(true)}
+              style={styles.photoButton}
+            />
+          </View>
+        </View>
+        <ItemForm editor={editor} />
+      </ScreenScrollView>
+      <BottomBar>
+        <Button
+          label={isInReview ? 'Save to closet' : 'Save changes'}
+          isDisabled={item.status === 'processing'}
+          onPress={saveItem}
+          style={layoutStyles.fill}
+        />
+      </BottomBar>
+      <PhotoRepairSheet item={item} isOpen={isRepairingPhoto} onClose={() => setIsRepairingPhoto(false)} />
+      {discardSheet}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  image: { width: 122 },
+  photoButton: { alignSelf: 'flex-start', marginTop: 6 },
+});

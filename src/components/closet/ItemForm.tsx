@@ -1,0 +1,131 @@
+import { useState, type ReactElement } from 'react';
+import { LIMITS } from '../../domain/limits';
+import { toggleValue } from '../../domain/lists';
+import { CATEGORY_NAMES, formatTerm } from '../../domain/vocabulary';
+import { useClosets } from '../../stores/recordHooks';
+import type { Category } from '../../types/records';
+import { CATEGORIES, GARMENT_TYPES_BY_CATEGORY } from '../../types/vocabulary';
+import { Chip } from '../common/Chip';
+import { ChoiceChips, COLOR_CHOICES, OCCASION_CHOICES, SEASON_CHOICES } from '../common/ChoiceChips';
+import { CurrencySheet } from '../common/CurrencySheet';
+import { DateField } from '../common/DateField';
+import { Field } from '../common/Field';
+import { TextField } from '../common/TextField';
+import { LabelChips } from './LabelChips';
+import type { ItemEditor } from './useItemEditor';
+
+const CATEGORY_CHOICES = CATEGORIES.map((value) => ({ value, label: CATEGORY_NAMES[value] }));
+
+type Props = { editor: ItemEditor };
+
+/** Every field of an item except its name, which stands beside the photo. */
+export function ItemForm({ editor: { draft, priceError, updateDraft } }: Props): ReactElement {
+  const closets = useClosets();
+  const [isChoosingCurrency, setIsChoosingCurrency] = useState(false);
+  // A type that only repeats its category, such as "Shoes", adds no choice.
+  const typeChoices = GARMENT_TYPES_BY_CATEGORY[draft.category]
+    .filter((garmentType) => garmentType !== draft.category)
+    .map((value) => ({ value, label: formatTerm(value) }));
+
+  function selectCategory(category: Category): void {
+    if (category !== draft.category) updateDraft({ category, garmentType: null });
+  }
+
+  return (
+    <>
+      <Field label="Category">
+        <ChoiceChips choices={CATEGORY_CHOICES} selectedValues={[draft.category]} onToggle={selectCategory} />
+      </Field>
+      <Field label="Type">
+        <ChoiceChips
+          choices={typeChoices}
+          selectedValues={draft.garmentType ? [draft.garmentType] : []}
+          onToggle={(garmentType) =>
+            updateDraft({ garmentType: garmentType === draft.garmentType ? null : garmentType })
+          }
+        />
+      </Field>
+      <Field label="Colors">
+        <ChoiceChips
+          choices={COLOR_CHOICES}
+          selectedValues={draft.colors}
+          onToggle={(color) => updateDraft({ colors: toggleValue(draft.colors, color) })}
+        />
+      </Field>
+      <Field label="Seasons">
+        <ChoiceChips
+          choices={SEASON_CHOICES}
+          selectedValues={draft.seasons}
+          onToggle={(season) => updateDraft({ seasons: toggleValue(draft.seasons, season) })}
+        />
+      </Field>
+      <Field label="Occasions">
+        <ChoiceChips
+          choices={OCCASION_CHOICES}
+          selectedValues={draft.occasions}
+          onToggle={(occasion) => updateDraft({ occasions: toggleValue(draft.occasions, occasion) })}
+        />
+      </Field>
+      <Field label="Labels">
+        <LabelChips
+          selectedIds={draft.labelIds}
+          onToggle={(labelId) => updateDraft({ labelIds: toggleValue(draft.labelIds, labelId) })}
+        />
+      </Field>
+      {closets.length > 1 && (
+        <Field label="Closet">
+          <ChoiceChips
+            choices={closets.map(({ id, name }) => ({ value: id, label: name }))}
+            selectedValues={[draft.closetId]}
+            onToggle={(closetId) => updateDraft({ closetId })}
+          />
+        </Field>
+      )}
+      <TextField
+        label="Brand"
+        placeholder="Who made it"
+        autoCapitalize="words"
+        maxLength={LIMITS.brandLength}
+        value={draft.brand}
+        onChangeText={(brand) => updateDraft({ brand })}
+      />
+      <TextField
+        label="Price"
+        placeholder="What you paid"
+        inputMode="decimal"
+        value={draft.price}
+        errorMessage={priceError}
+        trailing={
+          <Chip
+            variant="outline"
+            label={draft.currency}
+            trailingIcon="chevron-down"
+            onPress={() => setIsChoosingCurrency(true)}
+          />
+        }
+        onChangeText={(price) => updateDraft({ price })}
+      />
+      <DateField
+        label="Purchase date"
+        value={draft.purchasedOn}
+        maximumDate={new Date()}
+        onChange={(purchasedOn) => updateDraft({ purchasedOn })}
+        onClear={() => updateDraft({ purchasedOn: null })}
+      />
+      <TextField
+        label="Notes"
+        placeholder="Size, care, where it came from"
+        multiline
+        maxLength={LIMITS.itemNotesLength}
+        value={draft.notes}
+        onChangeText={(notes) => updateDraft({ notes })}
+      />
+      <CurrencySheet
+        currency={draft.currency}
+        isOpen={isChoosingCurrency}
+        onSelect={(currency) => updateDraft({ currency })}
+        onClose={() => setIsChoosingCurrency(false)}
+      />
+    </>
+  );
+}

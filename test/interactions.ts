@@ -1,0 +1,13 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+export function pressButton(name: string | RegExp): void {
+  fireEvent.press(screen.getByRole('button', { name }));
+}
+
+export function pressCheckbox(name: string | RegExp): void {
+  fireEvent.press(screen.getByRole('checkbox', { name }));
+}
+
+export function typeText(label: string, text: string): void {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+}
