@@ -1,0 +1,36 @@
+import type { Mask } from '../pixels.ts';
+import { LABEL, type Label, LABEL_COUNT } from './labels.ts';
+import type { ParsedPerson } from './personParsing.ts';
+
+/** The value of a pixel outside the matte. Inside it, LABEL.background marks a phone or residue. */
+export const OUTSIDE_MATTE = 255;
+const MIN_MATTE_COVERAGE = 128;
+/** The matte locates the outline better than the parser does, so background needs strong evidence. */
+const BACKGROUND_WEIGHT = 0.25;
+
+/** One LABEL index or OUTSIDE_MATTE per pixel, row by row. */
+export type LabelMap = { data: Uint8Array; width: number; height: number };
+
+/** Gives each pixel of the person its most probable label. */
+export function createLabelMap({ labels, grid }: Pick<ParsedPerson, 'labels' | 'grid'>): LabelMap {
+  const data = new Uint8Array(labels.width * labels.height).fill(OUTSIDE_MATTE);
+  for (let pixel = 0; pixel < data.length; pixel++) {
+    if (grid.data[pixel * 4 + 3]! < MIN_MATTE_COVERAGE) continue;
+    let bestScore = -1;
+    for (let label = 0; label < LABEL_COUNT; label++) {
+      const weight = label === LABEL.background ? BACKGROUND_WEIGHT : 1;
+      const score = labels.data[pixel * LABEL_COUNT + label]! * weight;
+      if (score <= bestScore) continue;
+      bestScore = score;
+      data[pixel] = label;
+    }
+  }
+  return { data, width: labels.width, height: labels.height };
+}
+
+/** Returns a mask that is 255 where `labelMap` has one of `labels`. */
+export function selectLabels(labelMap: LabelMap, labels: readonly Label[]): Mask {
+  const coverageByLabel = new Uint8Array(256);
+  for (const label of labels) coverageByLabel[LABEL[label]] = 255;
+  return { ...labelMap, data: labelMap.data.map((label) => coverageByLabel[label]!) };
+}

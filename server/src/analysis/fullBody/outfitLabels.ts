@@ -1,0 +1,99 @@
+import { createLabelMap, type LabelMap } from './labelMap.ts';
+import { LABEL, LABEL_COUNT } from './labels.ts';
+import type { ParsedPerson } from './personParsing.ts';
+
+const { top, bottom, dress, outerwear } = LABEL;
+/** The labels that the parser confuses, because one garment can look like any of them up close. */
+const CLOTHING_LABELS: number[] = [top, bottom, dress, outerwear];
+
+/** The combinations that people wear, with their share of the training photos. */
+const OUTFITS: { labels: number[]; prior: number }[] = [
+  { labels: [top, bottom], prior: 0.28 },
+  { labels: [top, bottom, outerwear], prior: 0.24 },
+  { labels: [bottom, outerwear], prior: 0.13 },
+  { labels: [dress], prior: 0.11 },
+  { labels: [dress, outerwear], prior: 0.08 },
+  { labels: [top, dress], prior: 0.07 },
+  { labels: [top, dress, outerwear], prior: 0.03 },
+  { labels: [outerwear], prior: 0.02 },
+  { labels: [bottom, dress], prior: 0.02 },
+  { labels: [top, outerwear], prior: 0.01 },
+];
+
+/** Keeps one overconfident probability from vetoing a label. */
+const MIN_PROBABILITY = 0.02;
+/** The weight of the mean pixel evidence against the whole-image evidence and the prior. */
+const PIXEL_EVIDENCE_WEIGHT = 10;
+/** More labels always explain more pixels, so each one has to pay for itself. */
+const LABEL_COST = 0.5;
+const COLOR_VOTE_EXPONENT = 0.75;
+
+type Evidence = Pick<ParsedPerson, 'labels' | 'grid' | 'presence'>;
+
+function listClothingPixels(labelMap: LabelMap): number[] {
+  const pixels: number[] = [];
+  labelMap.data.forEach((label, pixel) => CLOTHING_LABELS.includes(label) && pixels.push(pixel));
+  return pixels;
+}
+
+/** Returns the outfit that best explains the pixel and whole-image probabilities together. */
+function chooseOutfit({ labels, presence }: Evidence, pixels: number[]): number[] {
+  const candidates = OUTFITS.map((outfit) => {
+    let pixelLogLikelihood = 0;
+    for (const pixel of pixels) {
+      let probability = MIN_PROBABILITY;
+      for (const label of outfit.labels) probability += labels.data[pixel * LABEL_COUNT + label]!;
+      pixelLogLikelihood += Math.log(probability) / pixels.length;
+    }
+    let presenceLogLikelihood = 0;
+    for (const label of CLOTHING_LABELS) {
+      const probability = outfit.labels.includes(label) ? presence[label]! : 1 - presence[label]!;
+      presenceLogLikelihood += Math.log(probability + MIN_PROBABILITY);
+    }
+    const score =
+      PIXEL_EVIDENCE_WEIGHT * pixelLogLikelihood +
+      presenceLogLikelihood +
+      Math.log(outfit.prior) -
+      LABEL_COST * outfit.labels.length;
+    return { labels: outfit.labels, score };
+  });
+  return candidates.reduce((best, candidate) => (candidate.score > best.score ? candidate : best)).labels;
+}
+
+/** Returns a key that is equal for similar colors. The square root gives dark colors finer steps. */
+function getColorKey({ grid }: Evidence, pixel: number): number {
+  const quantize = (channel: number): number => Math.floor(Math.sqrt(grid.data[pixel * 4 + channel]!) / 2);
+  return (quantize(0) * 8 + quantize(1)) * 8 + quantize(2);
+}
+
+/** Returns the mean label probabilities of each color, so that one fabric votes as one region. */
+function poolVotesByColor(evidence: Evidence, pixels: number[]): Map<number, Float32Array> {
+  const votesByColor = new Map<number, Float32Array>();
+  for (const pixel of pixels) {
+    const key = getColorKey(evidence, pixel);
+    const votes = votesByColor.get(key) ?? new Float32Array(LABEL_COUNT).fill(1);
+    for (const label of CLOTHING_LABELS) votes[label]! += evidence.labels.data[pixel * LABEL_COUNT + label]!;
+    votesByColor.set(key, votes);
+  }
+  return votesByColor;
+}
+
+/** Labels the person's pixels, dividing the clothing only among the garments of one plausible outfit. */
+export function labelOutfit(evidence: Evidence): LabelMap {
+  const labelMap = createLabelMap(evidence);
+
+  const pixels = listClothingPixels(labelMap);
+  const outfit = chooseOutfit(evidence, pixels);
+  const votesByColor = poolVotesByColor(evidence, pixels);
+  for (const pixel of pixels) {
+    const votes = votesByColor.get(getColorKey(evidence, pixel))!;
+    const scoreLabel = (label: number): number =>
+      (evidence.labels.data[pixel * LABEL_COUNT + label]! + MIN_PROBABILITY) *
+      votes[label]! ** COLOR_VOTE_EXPONENT;
+
+    labelMap.data[pixel] = outfit.reduce((best, label) =>
+      scoreLabel(label) > scoreLabel(best) ? label : best,
+    );
+  }
+  return labelMap;
+}

@@ -1,0 +1,150 @@
+import { findConnectedComponents } from '../../analysis/connectedComponents.ts';
+import type { Mask } from '../../analysis/pixels.ts';
+import {
+  clamp,
+  findMedian,
+  getCenter,
+  getEdge,
+  interpolate,
+  interpolatePoints,
+  measureDistance,
+  type Point,
+  sampleRange,
+  type Side,
+  smoothStep,
+  type Surface,
+} from './geometry.ts';
+import { filterMask, findExtent } from './maskRows.ts';
+import type { Levels, Torso } from './torso.ts';
+
+// In standing heights.
+const UPPER_ARM_RADIUS = 0.027;
+const WRIST_RADIUS = 0.015;
+const HAND_LENGTH = 0.08;
+const MIN_HAND_SIZE = 0.02;
+
+export type Arm = { side: Side; shoulder: Point; elbow: Point; wrist: Point; isHandVisible: boolean };
+
+/** Skin that belongs to an arm or a hand, as up to two patches ordered from left to right. */
+export type ArmSkin = { mask: Mask; patches: Point[][] };
+
+const getMedianX = (points: Point[]): number => findMedian(points.map(({ x }) => x));
+
+/** Tells arms and hands from the neckline, which touches the chest's center, and from the legs. */
+export function findArmSkin(skin: Mask, silhouette: Mask, levels: Levels): ArmSkin {
+  const { height, shoulder, crotch } = levels;
+  const chestRow = Math.round(shoulder + 0.07 * height);
+  const chest = findExtent(silhouette, chestRow);
+  const { componentIndices, areas } = findConnectedComponents(
+    filterMask(skin, (_, y) => y >= chestRow),
+    1,
+  );
+  const components = areas.map((): Point[] => []);
+  componentIndices.forEach((component, index) => {
+    if (component >= 0)
+      components[component]!.push({ x: index % skin.width, y: Math.floor(index / skin.width) });
+  });
+
+  const isNeckline = (points: Point[]): boolean =>
+    chest !== undefined &&
+    points[0]!.y === chestRow &&
+    Math.abs(getMedianX(points) - getCenter(chest)) < 0.045 * height;
+  const isLeg = (points: Point[]): boolean =>
+    points[0]!.y > crotch || points.at(-1)!.y > crotch + 0.1 * height;
+  const patches = components
+    .filter(
+      (points) => points.length > (MIN_HAND_SIZE * height) ** 2 && !isNeckline(points) && !isLeg(points),
+    )
+    .sort((first, second) => second.length - first.length);
+  const armComponents = new Set(patches.map((points) => components.indexOf(points)));
+  return {
+    mask: filterMask(skin, (_x, _y, index) => armComponents.has(componentIndices[index]!)),
+    patches: patches.slice(0, 2).sort((first, second) => getMedianX(first) - getMedianX(second)),
+  };
+}
+
+function findWrist(patch: Point[], elbow: Point, height: number): Point {
+  const distances = patch.map((point) => measureDistance(point, elbow));
+  const nearest = distances.reduce((first, second) => Math.min(first, second));
+  const farthest = distances.reduce((first, second) => Math.max(first, second));
+  const wristDistance = Math.max(nearest, farthest - HAND_LENGTH * height);
+  const band = patch.filter(
+    (_, index) =>
+      distances[index]! >= wristDistance && distances[index]! <= wristDistance + 0.015 * height + 1,
+  );
+  return { x: getMedianX(band), y: findMedian(band.map(({ y }) => y)) };
+}
+
+/** The upper arm follows the outline. The forearm runs to the hand, or hangs when no hand shows. */
+export function estimateArm(
+  silhouette: Mask,
+  armSkin: ArmSkin,
+  levels: Levels,
+  torso: Torso,
+  side: Side,
+): Arm {
+  const { height } = levels;
+  const center = getCenter(torso.shoulders);
+  const shoulder = {
+    x: getEdge(torso.shoulders, side) - side * UPPER_ARM_RADIUS * height * 1.25,
+    y: levels.shoulder + 0.05 * height,
+  };
+  const followOutline = (y: number, radius: number): Point => {
+    const outline = getEdge(findExtent(silhouette, y) ?? torso.shoulders, side);
+    const offset = (outline - shoulder.x) * side - radius * height;
+    return { x: shoulder.x + side * clamp(offset, -0.03 * height, 0.12 * height), y };
+  };
+  const elbow = sampleRange(levels.shoulder + 0.165 * height, levels.shoulder + 0.2 * height, 4)
+    .map((y) => followOutline(y, UPPER_ARM_RADIUS))
+    .reduce((outermost, point) => ((point.x - outermost.x) * side >= 0 ? point : outermost));
+
+  const { patches } = armSkin;
+  const patch =
+    patches.length === 2
+      ? patches[side < 0 ? 0 : 1]
+      : patches.find((points) => (getMedianX(points) - center) * side > 0);
+  const wrist = patch
+    ? findWrist(patch, elbow, height)
+    : followOutline(levels.shoulder + 0.31 * height, UPPER_ARM_RADIUS);
+  return { side, shoulder, elbow, wrist, isHandVisible: patch !== undefined };
+}
+
+/** Returns the arm's center at `fraction` of the way from shoulder to wrist, with a rounded elbow. */
+function getArmCenter({ shoulder, elbow, wrist }: Arm, fraction: number): Point {
+  const onUpperArm = interpolatePoints(shoulder, elbow, fraction * 2);
+  const onForearm = interpolatePoints(elbow, wrist, fraction * 2 - 1);
+  return interpolatePoints(onUpperArm, onForearm, smoothStep(0.35, 0.65, fraction));
+}
+
+/**
+ * Returns the first `length` (0 to 1) of the arm, widened by `ease` standing heights. `u` runs from the
+ * outer edge to the inner one.
+ */
+export function createArmSurface(arm: Arm, height: number, length: number, ease: number): Surface {
+  const capLength = 0.1;
+  return (u, v) => {
+    // Negative fractions form the rounded cap above the shoulder joint.
+    const fraction = interpolate(-capLength, length, v ** 1.4);
+    const center = getArmCenter(arm, fraction);
+    const [behind, ahead] = [getArmCenter(arm, fraction - 0.08), getArmCenter(arm, fraction + 0.08)];
+    const angle = Math.atan2(ahead.y - behind.y, ahead.x - behind.x);
+    const cap = Math.sqrt(1 - 0.95 * Math.min(0, fraction / capLength) ** 2);
+    const radius =
+      (interpolate(UPPER_ARM_RADIUS, WRIST_RADIUS, smoothStep(0.3, 1.1, fraction)) + ease) * height * cap;
+    const offset = (1 - 2 * u) * radius * arm.side;
+    return {
+      x: center.x + Math.sin(angle) * offset - arm.side * (1 - cap) * UPPER_ARM_RADIUS * height * 0.6,
+      y: center.y - Math.cos(angle) * offset,
+    };
+  };
+}
+
+/** Returns the arm skin beyond the wrists. */
+export function selectHands(armSkin: Mask, arms: Arm[], height: number): Mask {
+  return filterMask(armSkin, (x, y) =>
+    arms.some(({ elbow, wrist }) => {
+      const isPastWrist = measureDistance({ x, y }, elbow) >= measureDistance(wrist, elbow);
+      return isPastWrist && measureDistance({ x, y }, wrist) < 1.4 * HAND_LENGTH * height;
+    }),
+  );
+}

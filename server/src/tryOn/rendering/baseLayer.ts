@@ -1,0 +1,87 @@
+import { selectLabels } from '../../analysis/fullBody/labelMap.ts';
+import type { RgbaImage } from '../../analysis/garmentAnalyzer.ts';
+import type { Mask } from '../../analysis/pixels.ts';
+import { type Arm, createArmSurface } from './arms.ts';
+import { type Canvas, copyPixels, drawPanels } from './canvas.ts';
+import { createProfileSurface, createSpan, findMedian, type Surface } from './geometry.ts';
+import { inpaintRows } from './inpainting.ts';
+import { growMask, invertMask } from './maskFilters.ts';
+import { filterMask } from './maskRows.ts';
+import { createFrontSurface } from './upperGarments.ts';
+
+/** Covers the soft edge of the replaced clothes, in standing heights. */
+const ERASURE_MARGIN = 0.005;
+const SAMPLE_STRIDE = 5;
+/** For a person who shows no skin, or no bottom. */
+const NEUTRAL_COLOR = [120, 115, 112];
+/** The light across a round limb, from one edge to the other. */
+const LIMB_SHADES = [0.72, 0.9, 1.02, 1.08, 1.04, 0.95, 0.84, 0.68];
+
+/** Returns a one-row texture of a limb in the median color of `photo` under `mask`. */
+function createLimbTexture(photo: RgbaImage, mask: Mask): RgbaImage {
+  const offsets: number[] = [];
+  for (let index = 0; index < mask.data.length; index += SAMPLE_STRIDE) {
+    if (mask.data[index]! > 0) offsets.push(index * 4);
+  }
+  const color = NEUTRAL_COLOR.map((neutral, channel) =>
+    offsets.length > 0 ? findMedian(offsets.map((offset) => photo.data[offset + channel]!)) : neutral,
+  );
+  const pixels = LIMB_SHADES.flatMap((shade) => [...color.map((value) => Math.min(255, value * shade)), 255]);
+  return { data: Buffer.from(pixels), width: LIMB_SHADES.length, height: 1 };
+}
+
+function drawLimbs(canvas: Canvas, texture: RgbaImage, targets: Surface[], clip: Mask): Promise<void> {
+  const source: Surface = (u) => ({ x: u * texture.width, y: 0 });
+  return drawPanels(
+    { ...canvas, shading: null },
+    texture,
+    targets.map((target) => ({ source, target })),
+    clip,
+  );
+}
+
+function createSkinTexture({ photo, body }: Canvas): RgbaImage {
+  return createLimbTexture(photo, selectLabels(body.labelMap, ['skin']));
+}
+
+/** Paints `arms` in the person's skin tone, where `clip` covers them. */
+export function drawBareArms(canvas: Canvas, arms: Arm[], clip: Mask): Promise<void> {
+  const surfaces = arms.map((arm) =>
+    createArmSurface(arm, canvas.body.height, arm.isHandVisible ? 1.04 : 1.2, -0.002),
+  );
+  return drawLimbs(canvas, createSkinTexture(canvas), surfaces, clip);
+}
+
+/**
+ * Replaces the clothes under `replaced` with background and a plain figure, so that nothing of them
+ * shows around the new ones. The legs are bare, or else continue the color of the worn bottom.
+ * Resolves to the area that changed.
+ */
+export async function drawBaseLayer(canvas: Canvas, replaced: Mask, areLegsBare: boolean): Promise<Mask> {
+  const { photo, body } = canvas;
+  const { height, shoulder, waist, hip, ankle, labelMap } = body;
+  const worn = selectLabels(labelMap, ['top', 'bottom', 'dress', 'outerwear', 'shoes', 'legwear', 'hair']);
+  const erased = filterMask(
+    await growMask(replaced, ERASURE_MARGIN * height),
+    (_x, _y, index) => worn.data[index]! <= replaced.data[index]!,
+  );
+  const background = await invertMask(await growMask(body.matte, 1.5 * ERASURE_MARGIN * height));
+  copyPixels(canvas, inpaintRows(photo, background, 0.01 * height), erased);
+
+  const skinTexture = createSkinTexture(canvas);
+  const neck = createProfileSurface(
+    () => createSpan(body.neckX, 0.027 * height),
+    shoulder - 0.05 * height,
+    shoulder + 0.02 * height,
+  );
+  const chest = createFrontSurface(body.torso.profile, shoulder, hip, 0.03 * height);
+  await drawLimbs(canvas, skinTexture, [chest, neck], erased);
+  await drawBareArms(canvas, body.arms, erased);
+
+  const legTexture = areLegsBare ? skinTexture : createLimbTexture(photo, selectLabels(labelMap, ['bottom']));
+  const legs = body.legs.map(({ profile, bareProfile }) =>
+    createProfileSurface(areLegsBare ? bareProfile : profile, waist, ankle + 0.04 * height),
+  );
+  await drawLimbs(canvas, legTexture, legs, erased);
+  return erased;
+}

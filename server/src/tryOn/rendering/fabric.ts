@@ -1,0 +1,28 @@
+import sharp from 'sharp';
+import type { RgbaImage } from '../../analysis/garmentAnalyzer.ts';
+import { createCutout } from '../../analysis/cutout.ts';
+import { cleanMatte } from '../../analysis/matteCleanup.ts';
+import { extractAlpha, type Mask, readRgbaImage } from '../../analysis/pixels.ts';
+import type { TryOnGarment } from '../tryOnRenderer.ts';
+import { inpaintRows } from './inpainting.ts';
+import { growMask, invertMask } from './maskFilters.ts';
+
+/** In fractions of the cutout's width. Its rim is tinted by the surface that it was photographed on. */
+const RIM_WIDTH = 0.012;
+const MIN_RUN_WIDTH = 0.05;
+
+/** A garment's cutout, trimmed, with its colors continued under the transparent pixels. */
+export type Fabric = Omit<TryOnGarment, 'image'> & { texture: RgbaImage; mask: Mask };
+
+/** Resolves to null when the garment's image is fully transparent. */
+export async function loadFabric(
+  { image, ...garment }: TryOnGarment,
+  maxSize: number,
+): Promise<Fabric | null> {
+  const decoded = await readRgbaImage(sharp(image).resize(maxSize, maxSize, { fit: 'inside' }));
+  const cutout = await createCutout(decoded, cleanMatte(extractAlpha(decoded)));
+  if (!cutout) return null;
+  const mask = extractAlpha(cutout);
+  const interior = await invertMask(await growMask(await invertMask(mask), cutout.width * RIM_WIDTH));
+  return { ...garment, mask, texture: inpaintRows(cutout, interior, cutout.width * MIN_RUN_WIDTH) };
+}

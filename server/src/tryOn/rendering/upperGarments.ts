@@ -1,0 +1,119 @@
+import { createArmSurface } from './arms.ts';
+import type { Body } from './body.ts';
+import { createDrapeProfile } from './drape.ts';
+import type { Fabric } from './fabric.ts';
+import {
+  clamp,
+  createProfileSurface,
+  getCenter,
+  getWidth,
+  interpolate,
+  type Point,
+  type Profile,
+  smoothStep,
+  type Surface,
+  widenProfile,
+} from './geometry.ts';
+import { createSleeveSource, measureUpperPattern, type UpperPattern } from './upperPattern.ts';
+import type { Panel } from './warping.ts';
+
+// In standing heights.
+/** The width of an adult's top when it lies flat, which gives a cutout its scale. */
+const FLAT_CHEST_WIDTH = 0.235;
+const SHOULDER_DROP = 0.03;
+const NECK_RADIUS = 0.031;
+const HEM_SAG = 0.008;
+const EASE = 0.004;
+const OUTERWEAR_EASE = 0.01;
+const OPEN_FRONT_RADIUS = 0.032;
+
+const SHORT_SLEEVE_LENGTH = 0.3;
+
+export type UpperPanels = { front: Panel[]; sleeves: Panel[] };
+
+/** Returns `profile` from `top` to `hem`, with the top edge sloping by `drop` from neck to shoulders. */
+export function createFrontSurface(
+  profile: Profile,
+  top: number,
+  hem: number,
+  drop: number,
+  sag = 0,
+): Surface {
+  const surface = createProfileSurface(profile, top, hem, sag);
+  return (u, v) => {
+    const { x, y } = surface(u, v);
+    const distanceFromNeck = Math.max(0, Math.abs(2 * u - 1) - 0.35) / 0.65;
+    return { x, y: y + drop * distanceFromNeck * (1 - v) ** 2 };
+  };
+}
+
+function chooseHem(body: Body, { category, garmentType }: Fabric, pattern: UpperPattern): number {
+  const { height, shoulder, hip, crotch, knee, ankle } = body;
+  const hem = shoulder + ((pattern.hem - pattern.shoulder) / pattern.chestWidth) * FLAT_CHEST_WIDTH * height;
+  if (garmentType === 'jumpsuit') return hip;
+  if (category === 'dress') return clamp(hem, crotch + 0.08 * height, ankle);
+  if (garmentType === 'coat') return clamp(hem, crotch + 0.08 * height, knee + 0.08 * height);
+  return clamp(
+    hem,
+    hip - 0.015 * height,
+    category === 'outerwear' ? crotch + 0.02 * height : crotch - 0.02 * height,
+  );
+}
+
+export function isInNeckOpening({ neckX, shoulder, height }: Body, { x, y }: Point): boolean {
+  return Math.hypot((x - neckX) / NECK_RADIUS, Math.max(0, y - shoulder + 0.01 * height) / 0.036) < height;
+}
+
+function createFrontPanels(body: Body, fabric: Fabric, pattern: UpperPattern, isOpen: boolean): Panel[] {
+  const { height, shoulder, waist } = body;
+  const hem = chooseHem(body, fabric, pattern);
+  const flare = (getWidth(pattern.profile(pattern.hem)) - pattern.chestWidth) / (2 * pattern.hem);
+  const ease = fabric.category === 'outerwear' ? OUTERWEAR_EASE : EASE;
+  const profile = widenProfile(createDrapeProfile(body, hem, flare), ease * height);
+  const isSleeveless = pattern.sleeves === 'none';
+  const sourceDrop = isSleeveless ? 0.06 : 0.14;
+  const source = createFrontSurface(
+    pattern.profile,
+    pattern.shoulder,
+    pattern.hem,
+    sourceDrop * pattern.chestWidth,
+  );
+  const target = createFrontSurface(
+    profile,
+    shoulder - ease * height,
+    hem,
+    SHOULDER_DROP * height,
+    HEM_SAG * height,
+  );
+
+  const getOpacity = (point: Point, textureOpacity: number): number => {
+    if (isInNeckOpening(body, point)) return 0;
+    if (isOpen) {
+      const center = interpolate(
+        body.neckX,
+        getCenter(profile(point.y)),
+        smoothStep(shoulder, waist, point.y),
+      );
+      const radius = OPEN_FRONT_RADIUS * height * interpolate(1, 1.35, smoothStep(waist, hem, point.y));
+      return Math.abs(point.x - center) < radius ? 0 : 1;
+    }
+    // Straps and armholes keep the cutout's own shape.
+    return isSleeveless && point.y < shoulder + 0.095 * height ? textureOpacity : 1;
+  };
+  return [{ source, target, getOpacity }];
+}
+
+/** Fits a top, dress or jacket. `isOpen` leaves a gap down the front for the layer beneath. */
+export function fitUpperGarment(body: Body, fabric: Fabric, isOpen: boolean): UpperPanels {
+  const pattern = measureUpperPattern(fabric);
+  const length = pattern.sleeves === 'long' ? 1 : SHORT_SLEEVE_LENGTH;
+  const ease = (fabric.category === 'outerwear' ? OUTERWEAR_EASE : EASE) + 0.002;
+  const sleeves = body.arms.map((arm) => ({
+    source: createSleeveSource(fabric, pattern, arm.side),
+    target: createArmSurface(arm, body.height, length, ease),
+  }));
+  return {
+    front: createFrontPanels(body, fabric, pattern, isOpen),
+    sleeves: pattern.sleeves === 'none' ? [] : sleeves,
+  };
+}
