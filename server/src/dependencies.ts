@@ -9,6 +9,7 @@ import { createSmtpMailer, type Mailer } from './mail/mailer.ts';
 import { createDiskMediaStorage } from './media/diskMediaStorage.ts';
 import type { MediaStorage } from './media/mediaStorage.ts';
 import { createS3MediaStorage } from './media/s3MediaStorage.ts';
+import { createBuiltInStylist } from './stylist/builtInStylist.ts';
 import type { Stylist } from './stylist/stylist.ts';
 import type { TryOnRenderer } from './tryOn/tryOnRenderer.ts';
 import { createHttpWeatherProvider } from './weather/httpWeatherProvider.ts';
@@ -44,6 +45,6 @@ export function createAppDependencies(
     mailer: createSmtpMailer(config.smtpUrl, config.mailFrom),
     mediaStorage: media.type === 's3' ? createS3MediaStorage(media) : createDiskMediaStorage(media.directory),
     weatherProvider: createHttpWeatherProvider(config.weatherUrl),
-    stylist: { answerQuestion: () => Promise.reject(new Error('No stylist is configured')) },
+    stylist: createBuiltInStylist(),
   };
 }

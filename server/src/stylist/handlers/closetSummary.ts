@@ -1,0 +1,85 @@
+import type { Conversation } from '../conversation/conversation.ts';
+import { isColorful } from '../conversation/planOutfit.ts';
+import type { Garment } from '../engine/garment.ts';
+import { countDaysBetween } from '../engine/scoring.ts';
+import type { IntentOf } from '../intent/intent.ts';
+import type { StylistReply } from '../stylist.ts';
+import { createTextReply } from '../wording/outfitPhrases.ts';
+import {
+  CATEGORY_NOUNS,
+  formatBullets,
+  formatCount,
+  formatGarment,
+  formatGarments,
+  formatList,
+} from '../wording/phrases.ts';
+import { findForgottenGarments, findMostWornGarments } from './wearHistory.ts';
+
+const RECENT_DAY_COUNT = 30;
+const MAX_LISTED_ITEM_COUNT = 6;
+
+/** Each distinct value with its count, the most frequent first. */
+function countValues<Value>(values: Value[]): [Value, number][] {
+  const counts = new Map<Value, number>();
+  for (const value of values) counts.set(value, (counts.get(value) ?? 0) + 1);
+  return [...counts].sort((first, second) => second[1] - first[1]);
+}
+
+function formatShare(count: number, garments: Garment[]): string {
+  return `${Math.round((count / garments.length) * 100)}%`;
+}
+
+function describeCategories(garments: Garment[], maxCount?: number): string {
+  const counts = countValues(garments.map(({ category }) => category)).slice(0, maxCount);
+  return formatList(counts.map(([category, count]) => `${CATEGORY_NOUNS[category]} (${count})`));
+}
+
+function describePalette(garments: Garment[]): string | undefined {
+  const colorCounts = countValues(garments.flatMap(({ colors }) => colors.slice(0, 1))).slice(0, 3);
+  if (colorCounts.length === 0) return undefined;
+  const colors = formatList(
+    colorCounts.map(([color, count]) => `${color} (${formatShare(count, garments)})`),
+  );
+  const isMostlyNeutral = garments.filter(isColorful).length < garments.length / 3;
+  return `${isMostlyNeutral ? 'you stick to neutrals' : 'you mix in plenty of color'}, led by ${colors}`;
+}
+
+function describeWear(garments: Garment[], today: string): string[] {
+  const [favorite] = findMostWornGarments(garments);
+  if (favorite === undefined) return ['log what you wear, and I can show your habits too'];
+  const recentCount = garments.filter(
+    ({ lastWorn }) => lastWorn !== null && countDaysBetween(lastWorn, today) <= RECENT_DAY_COUNT,
+  ).length;
+  const forgottenCount = findForgottenGarments(garments, today).length;
+  return [
+    `you wear ${formatGarment(favorite)} the most (${formatCount(favorite.wearCount, 'wear')})`,
+    `you wore ${formatShare(recentCount, garments)} of it in the last ${RECENT_DAY_COUNT} days, with ${formatCount(forgottenCount, 'piece')} forgotten`,
+  ];
+}
+
+export function answerTrends({ garments, today }: Conversation): StylistReply {
+  const [occasionCount] = countValues(garments.flatMap(({ occasions }) => occasions));
+  const lines = [
+    describePalette(garments),
+    `you own more ${describeCategories(garments, 2)} than anything else`,
+    occasionCount && `${formatShare(occasionCount[1], garments)} of it is tagged “${occasionCount[0]}”`,
+    ...describeWear(garments, today),
+  ].filter((line) => line !== undefined);
+  return createTextReply(
+    formatBullets(
+      `Here’s what stands out in your closet of ${formatCount(garments.length, 'piece')}:`,
+      lines,
+    ),
+  );
+}
+
+export function answerInventory(
+  { reference }: IntentOf<'inventory'>,
+  { garments }: Conversation,
+): StylistReply {
+  return createTextReply(
+    reference === undefined
+      ? `This closet has ${formatCount(garments.length, 'piece')}: ${describeCategories(garments)}.`
+      : `You have ${formatCount(reference.matches.length, 'piece')} like that: ${formatGarments(reference.matches, MAX_LISTED_ITEM_COUNT)}.`,
+  );
+}

@@ -1,0 +1,202 @@
+import {
+  createRepetitionOffsets,
+  getCurrentOutfit,
+  type Conversation,
+} from '../conversation/conversation.ts';
+import { refineRequest } from '../conversation/outfitRequest.ts';
+import { isColorful, planOutfit, type PlannedOutfit } from '../conversation/planOutfit.ts';
+import { getMeanFormality, sumWarmth, type Garment } from '../engine/garment.ts';
+import type { Adjustment, IntentOf, OutfitDetails } from '../intent/intent.ts';
+import type { StylistReply } from '../stylist.ts';
+import {
+  createOutfitReply,
+  createTextReply,
+  describeBase,
+  describeColors,
+  describeDressCode,
+  describeRotation,
+  describeShortfall,
+  pickFreshReason,
+} from '../wording/outfitPhrases.ts';
+import { formatGarments, formatList, joinSentences } from '../wording/phrases.ts';
+import { introduceOutlook } from '../wording/weatherPhrases.ts';
+import { describeUnmatchedReference, presentOutfit } from './outfit.ts';
+
+const ALTERNATIVE_PENALTY = 4;
+/** Naming an item changes as little else as possible, while an adjustment may change more. */
+const KEEP_SCORE = { itemChange: 6, adjustment: 0.7 };
+const MAX_NAMED_CHANGE_COUNT = 2;
+
+type AdjustmentRule = {
+  comparative: string;
+  adjective: string;
+  measure: (outfit: Garment[]) => number;
+  minIncrease: number;
+};
+
+const countColorful = (outfit: Garment[]) => outfit.filter(isColorful).length;
+
+const ADJUSTMENT_RULES: Record<Adjustment, AdjustmentRule> = {
+  warmer: { comparative: 'warmer', adjective: 'warm', measure: sumWarmth, minIncrease: 0.5 },
+  cooler: {
+    comparative: 'lighter',
+    adjective: 'light',
+    measure: (outfit) => -sumWarmth(outfit),
+    minIncrease: 0.5,
+  },
+  dressier: { comparative: 'dressier', adjective: 'dressy', measure: getMeanFormality, minIncrease: 0.2 },
+  moreCasual: {
+    comparative: 'more relaxed',
+    adjective: 'casual',
+    measure: (outfit) => -getMeanFormality(outfit),
+    minIncrease: 0.2,
+  },
+  moreColorful: {
+    comparative: 'more colorful',
+    adjective: 'colorful',
+    measure: countColorful,
+    minIncrease: 1,
+  },
+  moreNeutral: {
+    comparative: 'more understated',
+    adjective: 'understated',
+    measure: (outfit) => -countColorful(outfit),
+    minIncrease: 1,
+  },
+};
+
+/** Leaves out the bag and the accessory, which are chosen after the outfit is ranked. */
+function getClothes(outfit: Garment[]): Garment[] {
+  return outfit.filter(({ slot }) => slot !== 'bag' && slot !== 'accessory');
+}
+
+function isSameOutfit(first: Garment[], second: Garment[]): boolean {
+  const [firstClothes, secondClothes] = [getClothes(first), getClothes(second)];
+  return (
+    firstClothes.length === secondClothes.length && firstClothes.every((garment) => second.includes(garment))
+  );
+}
+
+function describeChange(previousOutfit: Garment[], outfit: Garment[]): string {
+  const removed = previousOutfit.filter((garment) => !outfit.includes(garment));
+  const added = outfit.filter((garment) => !previousOutfit.includes(garment));
+  if (Math.max(removed.length, added.length) > MAX_NAMED_CHANGE_COUNT) {
+    const layers = added.filter(({ slot }) => slot === 'midLayer' || slot === 'outerwear');
+    return `Try ${describeBase(outfit)}${layers.length > 0 ? `, under ${formatGarments(layers)}` : ''}.`;
+  }
+  if (removed.length === 0)
+    return added.length === 0 ? 'This outfit already does that.' : `I added ${formatGarments(added)}.`;
+  if (added.length === 0) return `I left out ${formatGarments(removed)}.`;
+  return `I swapped ${formatGarments(removed)} for ${formatGarments(added)}.`;
+}
+
+function presentChange(
+  plan: PlannedOutfit,
+  previousOutfit: Garment[],
+  conversation: Conversation,
+  preface?: string,
+): StylistReply {
+  if (plan.unseasonableGarment !== undefined || plan.outfit.length === 0)
+    return presentOutfit(plan, conversation);
+
+  const added = plan.outfit.filter((garment) => !previousOutfit.includes(garment));
+  const reason =
+    added.length > 0 &&
+    pickFreshReason(
+      conversation,
+      describeRotation(added, conversation.today),
+      describeColors(plan.outfit, added[0]),
+    );
+  const text = joinSentences(
+    preface,
+    describeChange(previousOutfit, plan.outfit),
+    reason,
+    describeShortfall(plan, conversation),
+  );
+  return createOutfitReply(text, plan.outfit);
+}
+
+function hasNewCircumstances({ day, event, weather }: OutfitDetails, { request }: Conversation): boolean {
+  return (
+    (day !== undefined && day.offset >= 0 && day.offset !== request.day.offset) ||
+    (event !== undefined && event !== request.event) ||
+    weather !== undefined
+  );
+}
+
+export function answerFollowUp({ details }: IntentOf<'followUp'>, conversation: Conversation): StylistReply {
+  const unmatchedText = describeUnmatchedReference(details, conversation);
+  if (unmatchedText !== undefined) return createTextReply(unmatchedText);
+
+  const previousOutfit = getCurrentOutfit(conversation);
+  const request = refineRequest(conversation.request, details, previousOutfit);
+  const shownOutfits = conversation.outfits.length > 0 ? conversation.outfits : [previousOutfit];
+  const createKeepOffsets = (score: number) => new Map(previousOutfit.map(({ id }) => [id, score]));
+
+  if (hasNewCircumstances(details, conversation) || previousOutfit.length === 0) {
+    const scoreOffsets = createRepetitionOffsets(
+      shownOutfits,
+      request.day === conversation.request.day ? 0 : 2,
+    );
+    return presentOutfit(planOutfit(request, conversation, { scoreOffsets }), conversation);
+  }
+
+  const rules = details.adjustments.map((adjustment) => ADJUSTMENT_RULES[adjustment]);
+  if (rules.length > 0) {
+    const plan = planOutfit(request, conversation, {
+      scoreOffsets: createKeepOffsets(KEEP_SCORE.adjustment),
+      isAcceptable: (outfit) =>
+        rules.every(
+          ({ measure, minIncrease }) =>
+            measure(getClothes(outfit)) - measure(getClothes(previousOutfit)) >= minIncrease,
+        ),
+    });
+    if (plan.outfit.length > 0) {
+      return presentChange(
+        plan,
+        previousOutfit,
+        conversation,
+        `Here’s something ${formatList(rules.map((rule) => rule.comparative))}.`,
+      );
+    }
+    const quality = formatList(rules.map((rule) => rule.adjective));
+    return createTextReply(
+      `That last outfit is about as ${quality} as this closet gets for that weather. Ask for another one, or ask what to buy.`,
+    );
+  }
+
+  if (details.included.length > 0 || details.excluded.length > 0) {
+    const plan = planOutfit(request, conversation, {
+      scoreOffsets: createKeepOffsets(KEEP_SCORE.itemChange),
+    });
+    return presentChange(plan, previousOutfit, conversation);
+  }
+
+  const plan = planOutfit(request, conversation, {
+    scoreOffsets: createRepetitionOffsets(shownOutfits, ALTERNATIVE_PENALTY),
+    isAcceptable: (outfit) => !shownOutfits.some((shownOutfit) => isSameOutfit(outfit, shownOutfit)),
+  });
+  return plan.outfit.length > 0
+    ? presentChange(plan, previousOutfit, conversation, 'Here’s another.')
+    : createTextReply(
+        'That’s every outfit I can make for this from your closet. Ask what to buy, and I’ll show you what would add the most.',
+      );
+}
+
+export function answerExplanation(conversation: Conversation): StylistReply {
+  const outfit = getCurrentOutfit(conversation);
+  if (outfit.length === 0) return presentOutfit(planOutfit(conversation.request, conversation), conversation);
+
+  const plan = { ...planOutfit(conversation.request, conversation), outfit };
+  const layers = outfit.filter(({ slot }) => slot === 'midLayer' || slot === 'outerwear');
+  const weatherReason = layers.length > 0 ? `I included ${formatGarments(layers)}` : 'I kept it to one layer';
+  return createTextReply(
+    joinSentences(
+      `${introduceOutlook(plan.outlook, conversation.units)} ${weatherReason}.`,
+      describeDressCode(plan),
+      describeColors(outfit),
+      describeRotation(outfit, conversation.today),
+      'I also favor pieces that you haven’t worn in the last few days.',
+    ),
+  );
+}

@@ -1,0 +1,45 @@
+import type { Color } from '../../items/vocabulary.ts';
+import type { Day, StatedWeather } from './circumstances.ts';
+import type { ItemReference } from './itemReferences.ts';
+import type { Event } from './occasionKeywords.ts';
+
+export type Adjustment = 'warmer' | 'cooler' | 'dressier' | 'moreCasual' | 'moreColorful' | 'moreNeutral';
+
+/** Subjects that the stylist recognizes and cannot help with itself. */
+export type Topic = 'cost' | 'tryOn' | 'packing' | 'care' | 'editing';
+
+export type ExcludedReference = ItemReference & {
+  /** True for "not these shoes" and "different shoes", false for "no heels". */
+  isSpecific: boolean;
+};
+
+/** What one message says about the outfit that the user has in mind. */
+export type OutfitDetails = {
+  day?: Day;
+  event?: Event;
+  weather?: StatedWeather;
+  adjustments: Adjustment[];
+  included: ItemReference[];
+  excluded: ExcludedReference[];
+};
+
+export type Intent =
+  | { type: 'outfit'; details: OutfitDetails }
+  | { type: 'pairing'; details: OutfitDetails }
+  | { type: 'compatibility'; details: OutfitDetails }
+  | { type: 'suitability'; details: OutfitDetails }
+  | { type: 'followUp'; details: OutfitDetails }
+  | { type: 'colorAdvice'; colors: Color[] }
+  | { type: 'explanation' }
+  | { type: 'shopping'; reference?: ItemReference; event?: Event; weather?: StatedWeather }
+  | { type: 'trends' }
+  | { type: 'mostWorn'; reference?: ItemReference }
+  | { type: 'neglected'; reference?: ItemReference }
+  | { type: 'lastWorn'; reference?: ItemReference }
+  | { type: 'wornOnDay'; day?: Day }
+  | { type: 'inventory'; reference?: ItemReference }
+  | { type: 'weather'; day?: Day }
+  | { type: 'unsupported'; topic: Topic }
+  | { type: 'help' | 'thanks' | 'greeting' | 'unknown' };
+
+export type IntentOf<Type extends Intent['type']> = Extract<Intent, { type: Type }>;

@@ -1,0 +1,179 @@
+import type { Adjustment, Topic } from './intent.ts';
+import { createKeywords, createKeywordTable } from './keywords.ts';
+
+// These phrases are matched after each mention of clothes has been replaced by the word "item".
+
+export const TOPICS = createKeywordTable<Topic>([
+  ['cost per wear, cpw, how much * (spend|spent|cost|worth|pay|paid), expensive, cheapest', 'cost'],
+  ['try * on, look like on me, virtual', 'tryOn'],
+  [
+    'pack, packing, suitcase, (whole|entire|rest of the) week, plan * week, outfits for (the|this) week',
+    'packing',
+  ],
+  [
+    'how * (wash|clean|iron|fold|remove|shrink), stain (out|removal), dry clean, what size, my size, body (type|shape), hair, makeup',
+    'care',
+  ],
+  [
+    '(delete|rename|archive|upload|edit) * (item|photo|outfit|closet|account), how * add * (item|clothes|photo)',
+    'editing',
+  ],
+]);
+
+export const WORN_ON_DAY = createKeywords(
+  'what * (did|was) i (wear|wearing|have on), what i wore, what have i worn',
+);
+
+export const LAST_WORN = createKeywords(`
+  when * (did|was|were|have) * (wear|worn|wore|on|use|used|in), last (time|worn|wore|wear|used), (worn|wore|wear) * last$,
+  how long * (since|ago|been), how (often|many times|much) * (wear|worn|wore|use|used) * (item|it|them|that|those),
+  how (often|many times|much) * item * (worn|used), (have|did) i * (worn|wear|used) * (item|it|them), wear count, how many wears`);
+
+export const NEGLECTED = createKeywords(`
+  neglect, neglected, neglecting, forgot, forgotten, forgetting, unworn, unused, underused, unloved, overlooked, overlooking,
+  ignore, ignored, ignoring, dust, (never|rarely|barely|hardly|seldom) * (wear|worn|wore|use|used|reach|touch),
+  (what|which|anything|something|stuff|things|clothes|piece|item) * not * (worn|used|wearing|using|touched),
+  (what|which|stuff|things|clothes) * (do|did) (i not|not i|not) (wear|use), least (worn|used), (wear|worn|use) * least,
+  declutter, decluttering, donate, get rid, give away, throw (out|away), sell, clear out, clean out, purge,
+  back of * (closet|wardrobe), sitting, wear more (often|of), wear more$, more love`);
+
+export const MOST_WORN = createKeywords(`
+  most (worn|used), (wear|worn|wore|use|used|reach|wearing) * (most|all the time|too much|too often|a lot|constantly),
+  (what|which) * favorite, my favorites$, my go to, always (wear|wearing), overwear, overwearing`);
+
+export const SHOPPING = createKeywords(`
+  buy, buying, purchase, shop, shopping (list|idea|tip|advice|for|suggestion), ^shopping, invest, investing, missing, gap, lack, lacking,
+  wishlist, wish list, add to my (closet|wardrobe|collection), (closet|wardrobe) need, (should|to) (i get|get) * (next|new|item),
+  what (should|could) i get$, worth getting, need (more|new|any more|another) item, need (a|some|any) new item, do i need$,
+  what else do i need, round out, complete my (closet|wardrobe), spend * on, staple, essential, splurge, sale`);
+
+/** Overrides `SHOPPING`: the user wants an outfit for the shops. */
+export const GOING_SHOPPING = createKeywords('wear * (shop|shopping), (outfit|look) for shopping');
+
+export const TRENDS = createKeywords(`
+  trend, pattern, my style, style (am|do) i, analyze, analyse, analysis, summary, summarize, overview, breakdown, stats, statistic,
+  insight, habit, aesthetic, palette, describe, (about|of|in|rate|review|is) my (closet|wardrobe|clothes)$, (closet|wardrobe) (say|look),
+  (what|which) color * (have|own|wear|dominate|most|closet|wardrobe|mostly), (most common|main|dominant|favorite) color,
+  too (much|many) of, kind of (clothes|dresser), my taste`);
+
+export const INVENTORY = createKeywords(`
+  how many, do i (have|own) * item, have i got * item, (what|which) item * (have|own)$, (show|list) * (my|all) item,
+  how big is my, count my, too (much|many) item, (is|are) there * item`);
+
+export const WEATHER_QUESTION = createKeywords(`
+  (what|how) is * (weather|forecast|temperature|temp), ^(weather|forecast|temperature), (weather|forecast) (like|say), umbrella,
+  (will|is) it * (rain|raining|snow|snowing|cold|hot|warm|chilly|sunny|windy|wet|nice|freezing), how (cold|hot|warm|chilly), like (out|outside)`);
+
+export const EXPLANATION = createKeywords(
+  '^why(?! not), how come, explain, what is the (reason|thinking), what made you',
+);
+
+export const COMPATIBILITY = createKeywords(`
+  (^|/ )(do|would|will|can|could|is|are) * item * (with|match|and) * item, item * together, clash`);
+
+export const SUITABILITY = createKeywords(`
+  (^|/ )(can|could|should|may) i * (wear|bring|take|get away with) * item, (do|will) i need * item, too (cold|hot|warm) (for|to wear) * item,
+  (warm|cold|hot) enough (for|to wear) * item, (^|/ )(is|are|would|will) * item * (ok|okay|fine|appropriate|alright|enough|work|good|too), item weather`);
+
+export const PAIRING = createKeywords(`
+  (go|goes|going|work|look|pair|wear|worn) * with, match, matching, pair, pairing, style, styling, complement, combine, coordinate,
+  accessorize, (outfit|look|something) * (around|with|using|featuring|for) * item, how * wear`);
+
+export const OUTFIT = createKeywords(`
+  wear, wearing, outfit, ootd, dress, dressed, put on, throw on, a look, (today|new|good|cute) look, look (for|good|nice|great),
+  fit (for|check), clothes, attire, style me, suggest, suggestion, idea, inspire, inspiration, inspo, surprise me,
+  (pick|choose|find|put) * (something|for me|together), get ready, getup, ensemble`);
+
+/** A request that starts over instead of refining the last outfit. */
+export const NEW_REQUEST = createKeywords(`
+  what * (wear|put on), how * dress, (need|want|give me|suggest|pick|plan|build|make|find) * (outfit|look), outfit (for|idea), dress me, style me,
+  start (over|again), i have (a|an), i am (going|meeting|heading), going to (a|an|the)`);
+
+export const CONTINUATION = createKeywords(
+  '(what|how) about, what if, ^(and|but|now|actually|same), instead, make it',
+);
+
+export const REPLACEMENT = createKeywords(
+  'instead, swap, switch, replace, rather, (it|that|this|same) (but )?with, ^(but )?with, (what|how) about',
+);
+
+export const COLOR_QUESTION = createKeywords('(what|which) * (go|match|pair|work|complement) * item$');
+
+export const ALTERNATIVE = createKeywords(`
+  another, else, different, again, other (option|idea|suggestion|one|look|outfit), any other, more (option|idea), one more, next$, next one,
+  alternative, shuffle, redo, not (that|this|it|really|for me|quite|my thing|my style|a fan|convinced|sure about), not (like|love|feeling|into|want) (it|that|this),
+  hate (it|that|this), ^(no|nope|nah|meh|ugh|ew|pass|skip), ugly, mix it up, (switch|change) it, new one, do better`);
+
+export const ADJUSTMENTS = createKeywordTable<Adjustment>([
+  [
+    `warmer, cozier, cosier, cozy, cosy, thicker, heavier, toasty, more layer, (add|extra) * layer, bundle up, layer up, not warm enough,
+     too (cold|chilly|thin|light|summery), (i am|i will|i would|i get|i run|i feel) (be |always |so |still |going to |going to be )?(cold|freeze|freezing|chilly),
+     (something|anything|stay|keep|keep me|dress) (warm|warmly), warm (outfit|clothes|look), more warm`,
+    'warmer',
+  ],
+  [
+    `cooler, lighter, breezier, breezy, thinner, airy, breathable, (fewer|less) layer, too many layer, too (hot|warm|heavy|thick|wintry), less warm,
+     not (so|as) (warm|heavy), (i am|i will|i would|i get|i run) (be |always |so |going to |going to be )?(hot|sweat|melt|boil|overheat|roast),
+     (something|anything) light, (stay|keep|keep me) cool`,
+    'cooler',
+  ],
+  [
+    `more (casual|relaxed|comfortable|comfy|laid back|chill), (less|too|not so|not as|not too|nothing too|nothing) (formal|dressy|fancy|smart|stuffy|serious|stiff),
+     dress * down, comfier, comfy, comfortable, relaxed, laid back, low key, overdressed, simpler`,
+    'moreCasual',
+  ],
+  [
+    `dressier, fancier, smarter, classier, sharper, nicer, more (formal|dressy|professional|elegant|polished|put together),
+     (less|too|not so|not as|not too|nothing too) (casual|sloppy|sporty|relaxed), dress * up, underdressed, elegant, fancy, classy, chic, dressy, polished,
+     (something|look) (smart|sharp|nice), impress`,
+    'dressier',
+  ],
+  [
+    '(less|too|not so|nothing too) (color|colorful|bright|loud|bold|flashy), tone * down, neutral, muted, subtle, understated, darker, (something|all) dark',
+    'moreNeutral',
+  ],
+  [
+    'colorful, brighter, bright, bolder, bold, (more|some|of|add) color, (too|less|so|bit) (dark|plain|dull|boring|drab), boring, vibrant, cheerful, more fun',
+    'moreColorful',
+  ],
+]);
+
+export const PRONOUN = createKeywords(
+  '(with|wear|wore|worn|style|match|pair) (it|them|that|those|this|these)',
+);
+
+export const SMALL_TALK = createKeywordTable<'help' | 'thanks' | 'greeting'>([
+  [
+    'help, what (can|do) you do, who are you, what are you, how do (you|this) work, what can i ask, are you (a|an|real|human)',
+    'help',
+  ],
+  [
+    `thank, thx, ty, cheers, perfect, (love|like) (it|that|this), great, awesome, brilliant, lovely, amazing, (sound|look) good, bye, goodbye,
+     that work, will do, ^(ok|okay|cool|nice|yes|yep|yeah|good|sure)$`,
+    'thanks',
+  ],
+  [
+    '^(hi|hii|hello|hey|heyy|hiya|howdy|yo|sup), good (morning|afternoon|evening), ^morning$, how are you, what is up',
+    'greeting',
+  ],
+]);
+
+/** Of these cues before a mention of clothes, the last one decides whether the user wants them. */
+export const EXCLUSION_CUES = createKeywordTable<boolean>([
+  [
+    `no, not, never, nothing, none, without, except, besides, skip, avoid, ditch, drop, lose, remove, hate, dislike, (sick|tired|bored) of, bored with,
+     (anything|everything) but, instead of, rather than, other than, apart from, leave out, take (off|out), swap, switch, change, replace,
+     different, another, other, less, (not|nothing) with, not (like|want|feeling) * with, already wore, just wore, i wore, too much`,
+    true,
+  ],
+  [
+    `with, but, maybe, what, how, which, add, prefer, rather wear, try, just, keep, know, worn, sure what, why not, for, give me, /,
+     if, so, (another|different|other) (outfit|look|way|idea|one|option)`,
+    false,
+  ],
+]);
+
+/** Follows a mention of clothes that cannot be worn, as in "the jeans are in the wash". */
+export const UNAVAILABLE = createKeywords(`
+  ^(is|are) * (dirty|wash|laundry|cleaners|wet|ripped|torn|stained|broken|uncomfortable|itchy|ugly|wrong|out$),
+  ^(is|are) (too|not|a bit), ^(do|will) not, ^(hurt|pinch|itch)`);

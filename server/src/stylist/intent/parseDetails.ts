@@ -1,0 +1,69 @@
+import type { StylistContext } from '../stylist.ts';
+import { parseDay, parseStatedWeather } from './circumstances.ts';
+import type { Adjustment, OutfitDetails } from './intent.ts';
+import { ADJUSTMENTS, EXCLUSION_CUES, UNAVAILABLE } from './intentKeywords.ts';
+import type { LocatedReference } from './itemReferences.ts';
+import { findKeywordValue, hasKeyword, removeKeywords } from './keywords.ts';
+import { EVENTS } from './occasionKeywords.ts';
+
+const LIST_CONTINUATION = /^(\/ ?)?(or|and|nor)( (the|my|a|an|any|those|these))?$|^$/;
+const SPECIFIC_DETERMINER =
+  /\b(the|my|this|that|these|those|different|another|other|swap|switch|change|replace)$/;
+
+/** Whether the last cue in `precedingText` excludes what follows. Of two that end together, the longer wins. */
+function endsWithExclusionCue(precedingText: string): boolean {
+  const cues = EXCLUSION_CUES.flatMap(([{ pattern }, isExclusion]) =>
+    [...precedingText.matchAll(pattern)].map((match) => ({
+      isExclusion,
+      endIndex: match.index + match[0].length,
+      length: match[0].length,
+    })),
+  );
+  cues.sort((first, second) => second.endIndex - first.endIndex || second.length - first.length);
+  return cues[0]?.isExclusion ?? false;
+}
+
+function splitByPolarity(
+  words: string[],
+  references: LocatedReference[],
+): Pick<OutfitDetails, 'included' | 'excluded'> {
+  const result: Pick<OutfitDetails, 'included' | 'excluded'> = { included: [], excluded: [] };
+  let isExcluded = false;
+  references.forEach((reference, index) => {
+    const precedingText = words.slice(references[index - 1]?.endIndex ?? 0, reference.startIndex).join(' ');
+    const followingText = words.slice(reference.endIndex, references[index + 1]?.startIndex).join(' ');
+    // "No heels or boots" carries the exclusion on to the boots.
+    if (!LIST_CONTINUATION.test(precedingText)) isExcluded = endsWithExclusionCue(precedingText);
+    // "Are my boots too casual?" is a question, not a refusal, and has its verb before the mention.
+    if (isExcluded || hasKeyword(followingText, UNAVAILABLE)) {
+      result.excluded.push({ ...reference, isSpecific: SPECIFIC_DETERMINER.test(precedingText) });
+    } else {
+      result.included.push(reference);
+    }
+  });
+  return result;
+}
+
+/** `text` is `words` with each of `references` replaced by a placeholder. */
+export function parseDetails(
+  text: string,
+  words: string[],
+  references: LocatedReference[],
+  { today, units }: Pick<StylistContext, 'today' | 'units'>,
+): OutfitDetails {
+  // An adjustment's words are consumed, so that "too cold" states no weather and "less formal" no event.
+  const adjustments: Adjustment[] = [];
+  let remainingText = text;
+  for (const [keywords, adjustment] of ADJUSTMENTS) {
+    if (hasKeyword(remainingText, keywords)) adjustments.push(adjustment);
+    remainingText = removeKeywords(remainingText, keywords);
+  }
+
+  return {
+    day: parseDay(remainingText, today),
+    event: findKeywordValue(remainingText, EVENTS),
+    weather: parseStatedWeather(remainingText, units),
+    adjustments,
+    ...splitByPolarity(words, references),
+  };
+}

@@ -1,0 +1,51 @@
+import type { Database } from '../database/pool.ts';
+import { listRecords } from '../sync/recordRepository.ts';
+import type { EntityRecord } from '../sync/recordSchemas.ts';
+import type { StylistItem } from './stylist.ts';
+
+export async function listStylistItems(
+  database: Database,
+  userId: string,
+  closetId: string,
+): Promise<StylistItem[]> {
+  const { rows } = await database.query<StylistItem>(
+    `select id, name, category, garment_type as "garmentType", colors, seasons, occasions,
+            coalesce(wear.wear_count, 0) as "wearCount", wear.last_worn as "lastWorn"
+     from items
+     left join (
+       select item_id, count(*) as wear_count, max(date) as last_worn
+       from wear_logs, unnest(item_ids) as item_id
+       where user_id = $1 group by item_id
+     ) as wear on wear.item_id = items.id
+     where user_id = $1 and closet_id = $2 and status = 'active'
+     order by created_at, id`,
+    [userId, closetId],
+  );
+  return rows;
+}
+
+/** The newest `count` messages, oldest first. With `until`, only those created at or before it. */
+export function listLatestMessages(
+  database: Database,
+  userId: string,
+  count: number,
+  until = 'infinity',
+): Promise<EntityRecord<'chatMessage'>[]> {
+  return listRecords(
+    database,
+    userId,
+    'chatMessage',
+    'id in (select id from chat_messages where user_id = $1 and created_at <= $3 order by created_at desc limit $2)',
+    [count, until],
+  );
+}
+
+/** The closet with the most active items, or undefined when the user has no active item. */
+export async function findFullestClosetId(database: Database, userId: string): Promise<string | undefined> {
+  const { rows } = await database.query<{ closetId: string }>(
+    `select closet_id as "closetId" from items where user_id = $1 and status = 'active'
+     group by closet_id order by count(*) desc, closet_id limit 1`,
+    [userId],
+  );
+  return rows[0]?.closetId;
+}
