@@ -8,7 +8,7 @@ create table media (
   content_hash text not null,
   -- The row is written before its files, so that cleanup also finds the files of an interrupted write.
   is_stored boolean not null default false,
-  -- Set by the first cleanup that finds no reference, and cleared when a record refers to the key again.
+  -- Null while a record refers to the key. The daily cleanup notices when the last reference is gone.
   unreferenced_since timestamptz,
   created_at timestamptz not null
 );

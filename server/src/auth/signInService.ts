@@ -3,6 +3,8 @@ import type { z } from 'zod';
 import { withTransaction } from '../database/pool.ts';
 import type { AppDependencies } from '../dependencies.ts';
 import { ApiError } from '../http/apiError.ts';
+import { updateRecord } from '../sync/recordRepository.ts';
+import { lockUser } from '../sync/userTransaction.ts';
 import type { verifyRequestSchema, verifyResponseSchema } from './schemas.ts';
 import { createSession } from './sessionRepository.ts';
 import { createSignInEmail } from './signInContent.ts';
@@ -66,7 +68,13 @@ export function verifySignInToken(
     const email = await consumeSignInToken(client, token, now);
     if (!email) throw new ApiError('link_expired', 'The sign-in token is unknown, expired or already used');
 
-    const user = await findOrCreateUser(client, { email, ...preferences }, now);
+    const { timeZone } = preferences;
+    let user = await findOrCreateUser(client, { email, ...preferences }, now);
+    if (user.timeZone !== timeZone) {
+      user = await lockUser(client, user.id, now, (transaction) =>
+        updateRecord(transaction, 'user', transaction.userId, { timeZone }),
+      );
+    }
     return { sessionToken: await createSession(client, user.id, now), user };
   });
 }

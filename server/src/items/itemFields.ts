@@ -1,4 +1,6 @@
 import type { RecordFields } from '../sync/recordRepository.ts';
+import type { EntityRecord } from '../sync/recordSchemas.ts';
+import { GARMENT_TYPES_BY_CATEGORY } from './vocabulary.ts';
 
 /** The fields of an item that neither the analyzer nor the user has described yet. */
 export const BLANK_ITEM_FIELDS = {
@@ -24,3 +26,16 @@ export const BLANK_ITEM_FIELDS = {
   boundingBox: null,
   confidence: null,
 } satisfies Partial<RecordFields<'item'>>;
+
+/** Whether the item has reached its first review. From then on, processing changes only its images. */
+export function isPastProcessing({ status }: EntityRecord<'item'>): boolean {
+  return status !== 'processing' && status !== 'failed';
+}
+
+type Classification = Pick<EntityRecord<'item'>, 'category' | 'garmentType'>;
+
+/** The two fields can be set separately, and a type from another category is then no longer true. */
+export function dropMismatchedGarmentType({ category, garmentType }: Classification): Classification {
+  const isInCategory = GARMENT_TYPES_BY_CATEGORY[category].some((type) => type === garmentType);
+  return { category, garmentType: isInCategory ? garmentType : null };
+}

@@ -20,9 +20,15 @@ function resizeToFit(image: Sharp, sidePixels: number): Sharp {
  * Encodes an image upright, in 8-bit sRGB and without metadata: as WebP if it has alpha, otherwise as JPEG.
  * Encoder effort is low, because it delays the review card and saves only a few percent of the size.
  */
-export async function encodeImage(source: Sharp): Promise<EncodedImage> {
-  const { hasAlpha } = await source.metadata();
-  const image = source.autoOrient().toColorspace('srgb');
+export async function encodeImage(
+  source: Sharp,
+  { keepsAlpha } = { keepsAlpha: true },
+): Promise<EncodedImage> {
+  const hasAlpha = keepsAlpha && (await source.metadata()).hasAlpha;
+  const image = source
+    .autoOrient()
+    .flatten(!hasAlpha && { background: 'white' })
+    .toColorspace('srgb');
   const fullImage = resizeToFit(image, LIMITS.imageSidePixels);
   const encoder = hasAlpha
     ? fullImage.webp({ quality: 88, effort: 1 })

@@ -57,10 +57,11 @@ export async function referenceMedia(
 export async function insertPendingMedia(database: Database, media: Media, now: Date): Promise<boolean> {
   const { key, userId, mediaType, contentType, width, height, contentHash } = media;
   const { rowCount } = await database.query(
-    `insert into media (key, user_id, media_type, content_type, width, height, content_hash, created_at)
-     select $1, id, $3, $4, $5, $6, $7, $8 from users where id = $2 and deletion_requested_at is null
+    `insert into media
+       (key, user_id, media_type, content_type, width, height, content_hash, created_at, unreferenced_since)
+     select $1, id, $3, $4, $5, $6, $7, $8, $8 from users where id = $2 and deletion_requested_at is null
      on conflict (key) do update
-     set content_type = $4, width = $5, height = $6, content_hash = $7, unreferenced_since = null`,
+     set content_type = $4, width = $5, height = $6, content_hash = $7, unreferenced_since = $8`,
     [key, userId, mediaType, contentType, width, height, contentHash, now],
   );
   return rowCount === 1;
@@ -78,4 +79,36 @@ export async function markMediaStored(database: Database, { key, userId }: Media
 
 export async function deleteMediaRow(database: Database, key: string): Promise<void> {
   await database.query('delete from media where key = $1', [key]);
+}
+
+export async function setMediaType(database: Database, key: string, mediaType: MediaType): Promise<void> {
+  await database.query('update media set media_type = $2 where key = $1', [key, mediaType]);
+}
+
+/** Brings `unreferenced_since` up to date with every column that holds a media key. */
+export async function markUnreferencedMedia(database: Database, now: Date): Promise<void> {
+  await database.query(
+    `with referenced as (
+       select unnest(array[original_image_key, cutout_image_key, full_body_image_key]) as key from items
+       union select collage_image_key from outfits
+       union select image_key from person_photos
+       union select unnest(array[person_image_key, result_image_key]) from try_on_jobs
+     ), changed as (
+       select media.key, referenced.key is not null as is_referenced
+       from media left join referenced using (key)
+       where (referenced.key is null) = (media.unreferenced_since is null)
+     )
+     update media set unreferenced_since = case when is_referenced then null else $1::timestamptz end
+     from changed where media.key = changed.key`,
+    [now],
+  );
+}
+
+/** Makes the images unavailable to new references, and returns their keys for deletion. */
+export async function retireMediaUnreferencedBefore(database: Database, cutoff: Date): Promise<string[]> {
+  const { rows } = await database.query<{ key: string }>(
+    'update media set is_stored = false where unreferenced_since <= $1 returning key',
+    [cutoff],
+  );
+  return rows.map(({ key }) => key);
 }

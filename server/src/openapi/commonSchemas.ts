@@ -3,7 +3,7 @@ import { z } from 'zod';
 export const idSchema = z.uuid().toLowerCase();
 export const timestampSchema = z.iso.datetime({ offset: true });
 /** A calendar date in the user's own time zone, such as 2027-01-15. */
-export const dateSchema = z.iso.date();
+export const dateSchema = z.iso.date().refine((date) => !date.startsWith('0000'), 'must be after the year 0');
 export const mediaKeySchema = z.string().regex(/^[\w-]{1,120}$/);
 export const idParamsSchema = z.object({ id: idSchema });
 

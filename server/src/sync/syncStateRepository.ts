@@ -2,10 +2,14 @@ import type { Database } from '../database/pool.ts';
 import type { Entity } from './recordSchemas.ts';
 import type { UserTransaction } from './userTransaction.ts';
 
-/** What the server remembers about the device edits to one record. */
-export type EditHistory = { fieldUpdatedAt: Record<string, number>; recentEditHashes: string[] };
+const RECENT_EDIT_COUNT = 20;
 
-export type SyncState = EditHistory & { isDeleted: boolean };
+export type SyncState = {
+  isDeleted: boolean;
+  /** Per field, the time in milliseconds that an edit must reach to change it. */
+  fieldUpdatedAt: Record<string, number>;
+  recentEditHashes: string[];
+};
 
 export type ChangedRecord = { entity: Entity; id: string; version: number };
 
@@ -38,16 +42,21 @@ export async function findSyncState(
   return rows[0] ?? null;
 }
 
-export async function saveEditHistory(
+/** Makes edits that are older than `time` lose for `fieldNames`, and remembers `editHash` if there is one. */
+export async function saveFieldTimes(
   { client, userId }: UserTransaction,
   entity: Entity,
   id: string,
-  history: EditHistory,
+  fieldNames: string[],
+  time: Date,
+  editHash?: string,
 ): Promise<void> {
+  const fieldTimes = Object.fromEntries(fieldNames.map((name) => [name, time.getTime()]));
   await client.query(
-    `update sync_states set field_updated_at = $4, recent_edit_hashes = $5
+    `update sync_states
+     set field_updated_at = field_updated_at || $4, recent_edit_hashes = ($5 || recent_edit_hashes)[:$6]
      where user_id = $1 and entity = $2 and record_id = $3`,
-    [userId, entity, id, history.fieldUpdatedAt, history.recentEditHashes],
+    [userId, entity, id, fieldTimes, editHash ? [editHash] : [], RECENT_EDIT_COUNT],
   );
 }
 
