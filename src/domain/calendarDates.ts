@@ -8,6 +8,7 @@ import {
   parseISO,
 } from 'date-fns';
 import { toIsoDate } from './dates';
+import { formatCount } from './vocabulary';
 
 /** Dates here are YYYY-MM-DD and months are YYYY-MM. `firstWeekday` is 0 for Sunday and 1 for Monday. */
 const DAYS_PER_WEEK = 7;
@@ -99,4 +100,9 @@ export function formatDayTitle(date: string, today: string): string {
 /** "Friday, January 15, 2027". */
 export function formatSpokenDate(date: string): string {
   return spokenDateFormat.format(parseISO(date));
+}
+
+/** "142 days ago", or "Never worn" for a null `lastWornOn`. */
+export function formatLastWorn(lastWornOn: string | null, today: string): string {
+  return lastWornOn === null ? 'Never worn' : `${formatCount(countDaysSince(lastWornOn, today), 'day')} ago`;
 }

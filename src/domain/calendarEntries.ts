@@ -1,6 +1,6 @@
 import type { Item, OutfitPlan, WearLog, WritableFields } from '../types/records';
 import { normalizeSearchText, splitSearchTerms } from './text';
-import { getItemName } from './vocabulary';
+import { formatCount, getItemName } from './vocabulary';
 
 export type CalendarEntry = WearLog & { entity: 'wearLog' | 'outfitPlan' };
 export type EntryFields = WritableFields['wearLog'];
@@ -54,21 +54,31 @@ export function hasSameItems(firstIds: readonly string[], secondIds: readonly st
   return firstIds.length === secondIds.length && firstIds.every((itemId) => secondIds.includes(itemId));
 }
 
-/** The entry's items that still exist. */
-export function getEntryItems(entry: Pick<EntryFields, 'itemIds'>, itemsById: ItemsById): Item[] {
-  return entry.itemIds.flatMap((itemId) => itemsById.get(itemId) ?? []);
-}
-
-export function getEntryItemNames(entry: Pick<EntryFields, 'itemIds'>, itemsById: ItemsById): string[] {
-  return entry.itemIds.map((itemId) => {
-    const item = itemsById.get(itemId);
-    return item ? getItemName(item) : DELETED_ITEM_NAME;
-  });
+/** The names of the entry's items that still exist. */
+function getItemNames({ itemIds }: EntryFields, itemsById: ItemsById): string[] {
+  return itemIds.flatMap((itemId) => itemsById.get(itemId) ?? []).map(getItemName);
 }
 
 /** The outfit's name as it was on that day, or else the names of the loose items. */
 export function getEntryTitle(entry: EntryFields, itemsById: ItemsById): string {
-  return entry.outfitName ?? getEntryItemNames(entry, itemsById).join(', ');
+  return entry.outfitName ?? (getItemNames(entry, itemsById).join(', ') || 'Loose items');
+}
+
+/** "deleted item", "2 deleted items", or null when all of the entry's items exist. */
+export function describeDeletedItems({ itemIds }: EntryFields, itemsById: ItemsById): string | null {
+  const deletedCount = itemIds.filter((itemId) => !itemsById.has(itemId)).length;
+  if (deletedCount === 0) return null;
+  return deletedCount === 1 ? DELETED_ITEM_NAME : formatCount(deletedCount, DELETED_ITEM_NAME);
+}
+
+/** Adding to an outfit still counts as wearing it, but taking an item away leaves loose items. */
+export function replaceEntryItems(
+  fields: EntryFields,
+  itemIds: string[],
+  outfitItemIds: readonly string[],
+): EntryFields {
+  const keepsOutfit = outfitItemIds.every((itemId) => itemIds.includes(itemId));
+  return keepsOutfit ? { ...fields, itemIds } : { ...fields, itemIds, outfitId: null, outfitName: null };
 }
 
 /** Indexes the note, the item names, and the outfit's name both on that day and now. Keeps the order. */
@@ -79,7 +89,7 @@ export function buildEntrySearchIndex(
 ): EntrySearchRow[] {
   return entries.map((entry) => {
     const currentOutfitName = entry.outfitId && outfitsById.get(entry.outfitId)?.name;
-    const words = [entry.note, entry.outfitName, currentOutfitName, ...getEntryItemNames(entry, itemsById)];
+    const words = [entry.note, entry.outfitName, currentOutfitName, ...getItemNames(entry, itemsById)];
     return { entry, searchText: normalizeSearchText(words.join(' ')) };
   });
 }

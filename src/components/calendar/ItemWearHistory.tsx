@@ -4,9 +4,9 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatDayTitle } from '../../domain/calendarDates';
 import { listCalendarEntries, type CalendarEntry } from '../../domain/calendarEntries';
-import { getToday } from '../../domain/dates';
 import { formatCount } from '../../domain/vocabulary';
 import { useRecordMap } from '../../stores/recordHooks';
+import { useToday } from '../../stores/useToday';
 import { colors } from '../../styles/colors';
 import { layoutStyles } from '../../styles/layoutStyles';
 import { sizes, spacing } from '../../styles/metrics';
@@ -40,7 +40,7 @@ export function ItemWearHistory({ itemId }: Props): ReactElement {
       ),
     [wearLogs, itemId],
   );
-  const today = getToday();
+  const today = useToday();
 
   return (
     <View style={styles.section}>
