@@ -76,6 +76,7 @@ export function createFakeDeviceServices(api: FakeApi): FakeDeviceServices {
       getPermissionStatus: jest.fn(async () => 'undetermined'),
       requestPermission: jest.fn(async () => 'granted'),
       getPushToken: jest.fn(async () => ({ token: 'push-token', platform: 'ios' }) as const),
+      deletePushToken: jest.fn(async () => {}),
       addTapListener: jest.fn(() => () => {}),
     },
     crashReporter: { recordError: jest.fn() },
