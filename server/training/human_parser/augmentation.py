@@ -110,7 +110,8 @@ def create_imperfect_matte(tags: ByteArray) -> FloatArray:
         for _ in range(random.randint(1, 3)):
             ImageDraw.Draw(silhouette).ellipse(sample_box(50, 120), fill=255)
     blurred = convert_to_floats(silhouette.filter(ImageFilter.BoxBlur(random.uniform(0.5, 2))))
-    return np.clip((blurred - random.uniform(0.2, 0.6)) * 3 + 0.5, 0, 1).astype(np.float32)
+    matte: FloatArray = np.clip((blurred - random.uniform(0.2, 0.6)) * 3 + 0.5, 0, 1)
+    return matte
 
 
 def draw_phone(pixels: FloatArray, matte: FloatArray, tags: ByteArray) -> None:

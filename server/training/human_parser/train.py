@@ -48,7 +48,7 @@ class Batch:
 def compute_presence(labels: ByteArray, *, has_person: bool) -> list[float]:
     """Return the presence target: a person, then each of the six garment categories."""
     areas = np.bincount(labels.ravel(), minlength=len(LABELS))[1 : len(LABELS)]
-    shares = areas[: len(PRESENCE_THRESHOLDS)] / max(areas.sum(), 1)
+    shares = areas[: len(PRESENCE_THRESHOLDS)] / max(int(areas.sum()), 1)
     return [float(has_person), *(shares > PRESENCE_THRESHOLDS).astype(float)]
 
 
@@ -82,12 +82,13 @@ def compute_loss(network: HumanParser, batch: Batch) -> Tensor:
     overlaps = torch.zeros(len(LABELS)).index_add(0, targets, target_probabilities[is_labelled])
     totals = probabilities.sum(dim=(0, 2, 3)) + targets.bincount(minlength=len(LABELS))
     dice_loss = 1 - ((2 * overlaps + 10) / (totals + 10)).mean()
-    return (
+    loss: Tensor = (
         functional.nll_loss(log_probabilities, batch.labels, ignore_index=IGNORE_INDEX)
         + 0.7 * dice_loss
         + 0.4 * functional.cross_entropy(tag_logits, batch.tags, ignore_index=IGNORE_INDEX)
         + 0.3 * functional.binary_cross_entropy_with_logits(presence_logits, batch.presence)
     )
+    return loss
 
 
 @torch.no_grad()

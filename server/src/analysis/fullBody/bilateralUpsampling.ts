@@ -13,6 +13,9 @@ const COLOR_WEIGHTS = Float32Array.from(
   (_, distance) => Math.exp(-0.5 * (distance / 3 / COLOR_SIGMA) ** 2) + MIN_COLOR_WEIGHT,
 );
 
+/** Most cells hold one or two labels, and skipping the rest makes the filter several times faster. */
+const MIN_PROBABILITY = 0.005;
+
 type Tap = { cell: number; weight: number };
 
 /** Returns, for each output position along one axis, the nearby cells and their spatial weights. */
@@ -28,9 +31,16 @@ function createTaps(cellCount: number, outputCount: number): Tap[][] {
   });
 }
 
+function listSignificantChannels({ data, width, height, channelCount }: ProbabilityMap): number[][] {
+  const channels = Array.from({ length: channelCount }, (_, channel) => channel);
+  return Array.from({ length: width * height }, (_, cell) =>
+    channels.filter((channel) => data[cell * channelCount + channel]! >= MIN_PROBABILITY),
+  );
+}
+
 /**
  * Joint bilateral upsampling: enlarges `map` to the size of `guide` so that its boundaries follow
- * the guide's color edges. `cellColors` is the guide at the size of `map`.
+ * the guide's color edges. `cellColors` is the guide at the size of `map`. Transparent pixels get zeros.
  */
 export function upsampleAlongEdges(
   map: ProbabilityMap,
@@ -42,9 +52,11 @@ export function upsampleAlongEdges(
   const data = new Float32Array(width * height * channelCount);
   const columnTaps = createTaps(map.width, width);
   const rowTaps = createTaps(map.height, height);
+const channelsByCell = listSignificantChannels(map);
 
   for (let pixel = 0; pixel < width * height; pixel++) {
-    const offset = pixel * channelCount;
+    if (guide.data[pixel * 4 + 3] === 0) continue;
+const offset = pixel * channelCount;
     let weightSum = 0;
     for (const row of rowTaps[Math.floor(pixel / width)]!) {
       for (const column of columnTaps[pixel % width]!) {
@@ -55,8 +67,7 @@ export function upsampleAlongEdges(
         }
         const weight = row.weight * column.weight * COLOR_WEIGHTS[distance]!;
         weightSum += weight;
-        for (let channel = 0; channel < channelCount; channel++) {
-          data[offset + channel]! += weight * map.data[cell * channelCount + channel]!;
+        for (const channel of channelsByCell[cell]!) { data[offset + channel]! += weight * map.data[cell * channelCount + channel]!;
         }
       }
     }

@@ -1,5 +1,6 @@
-import { type Mask, openMask, type PixelRectangle, readMask } from '../pixels.ts';
+import { findMaskBounds, type Mask, openMask, type PixelRectangle, readMask } from '../pixels.ts';
 import { type LabelMap, OUTSIDE_MATTE } from './labelMap.ts';
+import type { ParsedPerson } from './personParsing.ts';
 
 /** In label map pixels. Rounds off the staircase that enlarging a binary mask would show. */
 const SMOOTHING_SIGMA = 2;
@@ -7,40 +8,52 @@ const SMOOTHING_SIGMA = 2;
 const EDGE_LEVEL = 0.58;
 /** The width of the antialiased edge, in photo pixels. */
 const EDGE_WIDTH = 1.5;
+/** Stops a garment from spreading along matte that lies far outside the label map's silhouette. */
+const MIN_SILHOUETTE_COVERAGE = 64;
 
-async function smoothAndEnlarge(mask: Mask, { width, height }: PixelRectangle): Promise<Mask> {
+/** A garment's coverage inside `bounds` of the photo. */
+export type GarmentAlpha = { mask: Mask; bounds: PixelRectangle };
+
+/** Returns the part of the person's `bounds`, relative to them, that the smoothed region can reach. */
+function findWindow(regionBounds: PixelRectangle, labelMap: LabelMap, bounds: PixelRectangle): PixelRectangle {
+  const [scaleX, scaleY] = [bounds.width / labelMap.width, bounds.height / labelMap.height];
+  const left = Math.max(0, Math.floor((regionBounds.left - SMOOTHING_SIGMA) * scaleX));
+  const top = Math.max(0, Math.floor((regionBounds.top - SMOOTHING_SIGMA) * scaleY));
+  const right = Math.ceil((regionBounds.left + regionBounds.width + SMOOTHING_SIGMA) * scaleX);
+  const bottom = Math.ceil((regionBounds.top + regionBounds.height + SMOOTHING_SIGMA) * scaleY);
+  return { left, top, width: Math.min(right, bounds.width) - left, height: Math.min(bottom, bounds.height) - top };
+}
+
+async function enlargeWindow(mask: Mask, { width, height }: PixelRectangle, window: PixelRectangle): Promise<Mask> {
   const smoothed = await readMask(openMask(mask).blur(SMOOTHING_SIGMA));
-  return readMask(openMask(smoothed).resize(width, height, { fit: 'fill', kernel: 'cubic' }));
+  return readMask(openMask(smoothed).resize(width, height, { fit: 'fill', kernel: 'linear' }).extract(window));
 }
 
 /**
- * Returns a function that turns a region of `labelMap` into an alpha mask at the photo's size.
- * Edges between garments come from the region, and the outline comes from the finer `matte`.
+ * Enlarges a region of `labelMap` to the photo's resolution. Edges between garments come from the
+ * region, and the outline comes from the finer matte. Resolves to null when `region` is empty.
  */
-export async function createAlphaRenderer(
+export async function renderGarmentAlpha(
+  { matte, bounds }: Pick<ParsedPerson, 'matte' | 'bounds'>,
   labelMap: LabelMap,
-  matte: Mask,
-  bounds: PixelRectangle,
-): Promise<(region: Mask) => Promise<Mask>> {
+  region: Mask,
+): Promise<GarmentAlpha | null> {
+  const regionBounds = findMaskBounds(region);
+  if (!regionBounds) return null;
+  const window = findWindow(regionBounds, labelMap, bounds);
   const silhouette = { ...labelMap, data: labelMap.data.map((label) => (label === OUTSIDE_MATTE ? 0 : 255)) };
-  const smoothSilhouette = await smoothAndEnlarge(silhouette, bounds);
-  const scale = bounds.height / labelMap.height;
-  const edgeSlope = (Math.sqrt(2 * Math.PI) * SMOOTHING_SIGMA * scale) / EDGE_WIDTH;
+  const photoWindow = { ...window, left: bounds.left + window.left, top: bounds.top + window.top };
+  const [smoothRegion, smoothSilhouette, mask] = await Promise.all([
+    enlargeWindow(region, bounds, window),
+    enlargeWindow(silhouette, bounds, window),
+    readMask(openMask(matte).extract(photoWindow)),
+  ]);
 
-  return async (region) => {
-    const smoothRegion = await smoothAndEnlarge(region, bounds);
-    const data = new Uint8Array(matte.data.length);
-    for (let y = 0; y < bounds.height; y++) {
-      for (let x = 0; x < bounds.width; x++) {
-        const regionCoverage = smoothRegion.data[y * bounds.width + x]!;
-        if (regionCoverage === 0) continue;
-        // Dividing by the silhouette stops the blur from eroding the region along the outline.
-        const share = regionCoverage / Math.max(smoothSilhouette.data[y * bounds.width + x]!, 64);
-        const opacity = Math.min(1, Math.max(0, (share - EDGE_LEVEL) * edgeSlope + 0.5));
-        const index = (bounds.top + y) * matte.width + bounds.left + x;
-        data[index] = opacity * matte.data[index]!;
-      }
-    }
-    return { ...matte, data };
-  };
+  const edgeSlope = (Math.sqrt(2 * Math.PI) * SMOOTHING_SIGMA * bounds.height) / labelMap.height / EDGE_WIDTH;
+  for (let index = 0; index < mask.data.length; index++) {
+    // Dividing by the silhouette stops the blur from eroding the region along the outline.
+    const share = smoothRegion.data[index]! / Math.max(smoothSilhouette.data[index]!, MIN_SILHOUETTE_COVERAGE);
+    mask.data[index]! *= Math.min(1, Math.max(0, (share - EDGE_LEVEL) * edgeSlope + 0.5));
+  }
+  return { mask, bounds: photoWindow };
 }

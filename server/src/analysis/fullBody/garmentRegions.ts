@@ -1,7 +1,7 @@
 import { findConnectedComponents, removeSmallComponents } from '../connectedComponents.ts';
 import type { Mask } from '../pixels.ts';
 import { computeConfidence } from './confidence.ts';
-import { type LabelMap, OUTSIDE_MATTE, selectLabels } from './labelMap.ts';
+import { countPixels, type LabelMap, OUTSIDE_MATTE, selectLabels } from './labelMap.ts';
 import { GARMENT_LABELS, type GarmentLabel, LABEL, LABEL_COUNT } from './labels.ts';
 import type { ParsedPerson } from './personParsing.ts';
 
@@ -17,28 +17,27 @@ const MIN_AREA_FRACTION: Record<GarmentLabel, number> = {
   belt: 0.008,
   scarf: 0.03,
 };
+/** A region below this share of its minimum area is not worth a cutout. */
+const MIN_CANDIDATE_AREA_RATIO = 0.6;
 /** Keeps the second shoe, leg or front panel, and drops specks. */
 const MIN_COMPONENT_AREA_RATIO = 0.15;
 const MAX_HOLE_AREA_RATIO = 0.04;
 
 export type GarmentRegion = { label: GarmentLabel; mask: Mask; confidence: number };
 
-function countPixels({ data }: Mask): number {
-  return data.reduce((count, coverage) => count + (coverage > 0 ? 1 : 0), 0);
-}
-
 /** Fills small enclosed holes, such as a button or a print, unless they show skin or the background. */
 function fillHoles(mask: Mask, labelMap: LabelMap): Mask {
   const inverse = { ...mask, data: mask.data.map((coverage) => 255 - coverage) };
   const { componentIndices, areas } = findConnectedComponents(inverse, 1);
-  const maxArea = countPixels(mask) * MAX_HOLE_AREA_RATIO;
+  const maxArea = countPixels(mask, 255) * MAX_HOLE_AREA_RATIO;
   const isFillable = areas.map((area) => area < maxArea);
   labelMap.data.forEach((label, pixel) => {
-    if (label === OUTSIDE_MATTE || label === LABEL.skin) isFillable[componentIndices[pixel]!] = false;
+    const hole = componentIndices[pixel]!;
+if (hole >= 0 && (label === OUTSIDE_MATTE || label === LABEL.skin)) isFillable[hole] = false;
   });
   return {
     ...mask,
-    data: mask.data.map((coverage, pixel) => (isFillable[componentIndices[pixel]!] ? 255 : coverage)),
+    data: mask.data.map((coverage, pixel) => (coverage > 0 || isFillable[componentIndices[pixel]!] ? 255 : 0)),
   };
 }
 
@@ -47,13 +46,12 @@ export function findGarmentRegions(
   person: Pick<ParsedPerson, 'labels' | 'presence'>,
   labelMap: LabelMap,
 ): GarmentRegion[] {
-  const personArea = labelMap.data.filter(
-    (label) => label !== OUTSIDE_MATTE && label !== LABEL.background,
-  ).length;
+  const personArea = labelMap.data.length - countPixels(labelMap, OUTSIDE_MATTE) - countPixels(labelMap, LABEL.background);
   return GARMENT_LABELS.flatMap((label) => {
     const components = removeSmallComponents(selectLabels(labelMap, [label]), 1, MIN_COMPONENT_AREA_RATIO);
-    const area = countPixels(components);
-    if (area === 0) return [];
+    const area = countPixels(components, 255);
+    const areaRatio = area / personArea / MIN_AREA_FRACTION[label];
+if (area === 0 || areaRatio < MIN_CANDIDATE_AREA_RATIO) return [];
     let probabilitySum = 0;
     components.data.forEach((coverage, pixel) => {
       if (coverage > 0) probabilitySum += person.labels.data[pixel * LABEL_COUNT + LABEL[label]]!;
@@ -61,7 +59,7 @@ export function findGarmentRegions(
     const meanProbability = probabilitySum / area;
     const confidence = computeConfidence({
       meanProbability,
-      areaRatio: area / personArea / MIN_AREA_FRACTION[label],
+      areaRatio,
       // Hats, belts and scarves have no whole-image output.
       presenceProbability: person.presence[LABEL[label]] ?? meanProbability,
     });

@@ -11,6 +11,12 @@ const BACKGROUND_WEIGHT = 0.25;
 /** One LABEL index or OUTSIDE_MATTE per pixel, row by row. */
 export type LabelMap = { data: Uint8Array; width: number; height: number };
 
+export function countPixels({ data }: LabelMap | Mask, value: number): number {
+  let count = 0;
+  for (let pixel = 0; pixel < data.length; pixel++) if (data[pixel] === value) count++;
+  return count;
+}
+
 /** Gives each pixel of the person its most probable label. */
 export function createLabelMap({ labels, grid }: Pick<ParsedPerson, 'labels' | 'grid'>): LabelMap {
   const data = new Uint8Array(labels.width * labels.height).fill(OUTSIDE_MATTE);
@@ -32,5 +38,7 @@ export function createLabelMap({ labels, grid }: Pick<ParsedPerson, 'labels' | '
 export function selectLabels(labelMap: LabelMap, labels: readonly Label[]): Mask {
   const coverageByLabel = new Uint8Array(256);
   for (const label of labels) coverageByLabel[LABEL[label]] = 255;
-  return { ...labelMap, data: labelMap.data.map((label) => coverageByLabel[label]!) };
+  const data = new Uint8Array(labelMap.data.length);
+for (let pixel = 0; pixel < data.length; pixel++) data[pixel] = coverageByLabel[labelMap.data[pixel]!]!;
+return { ...labelMap, data };
 }

@@ -62,11 +62,14 @@ function chooseOutfit({ labels, presence }: Evidence, pixels: number[]): number[
 
 /** Returns a key that is equal for similar colors. The square root gives dark colors finer steps. */
 function getColorKey({ grid }: Evidence, pixel: number): number {
-  const quantize = (channel: number): number => Math.floor(Math.sqrt(grid.data[pixel * 4 + channel]!) / 2);
-  return (quantize(0) * 8 + quantize(1)) * 8 + quantize(2);
+  let key = 0;
+  for (let offset = pixel * 4; offset < pixel * 4 + 3; offset++) {
+    key = key * 8 + Math.floor(Math.sqrt(grid.data[offset]!) / 2);
+  }
+  return key;
 }
 
-/** Returns the mean label probabilities of each color, so that one fabric votes as one region. */
+/** Returns the summed label probabilities of each color, so that one fabric votes as one region. */
 function poolVotesByColor(evidence: Evidence, pixels: number[]): Map<number, Float32Array> {
   const votesByColor = new Map<number, Float32Array>();
   for (const pixel of pixels) {
@@ -87,13 +90,14 @@ export function labelOutfit(evidence: Evidence): LabelMap {
   const votesByColor = poolVotesByColor(evidence, pixels);
   for (const pixel of pixels) {
     const votes = votesByColor.get(getColorKey(evidence, pixel))!;
-    const scoreLabel = (label: number): number =>
-      (evidence.labels.data[pixel * LABEL_COUNT + label]! + MIN_PROBABILITY) *
-      votes[label]! ** COLOR_VOTE_EXPONENT;
-
-    labelMap.data[pixel] = outfit.reduce((best, label) =>
-      scoreLabel(label) > scoreLabel(best) ? label : best,
-    );
+    let bestScore = 0;
+    for (const label of outfit) {
+      const probability = evidence.labels.data[pixel * LABEL_COUNT + label]! + MIN_PROBABILITY;
+      const score = probability * votes[label]! ** COLOR_VOTE_EXPONENT;
+      if (score <= bestScore) continue;
+      bestScore = score;
+      labelMap.data[pixel] = label;
+    }
   }
   return labelMap;
 }

@@ -1,5 +1,5 @@
 import type { RgbaImage } from '../../analysis/garmentAnalyzer.ts';
-import { extractAlpha, type Mask } from '../../analysis/pixels.ts';
+import { extractAlpha, type Mask, openMask, readMask } from '../../analysis/pixels.ts';
 import type { Body } from './body.ts';
 import { interpolate, smoothStep } from './geometry.ts';
 import { blurMask } from './maskFilters.ts';
@@ -29,8 +29,9 @@ export function copyPixels({ image }: Canvas, source: RgbaImage, mask: Mask): vo
 /** Brings the photo's own pixels under `mask` back to the front. */
 export async function restorePhoto(canvas: Canvas, mask: Mask): Promise<void> {
   const smoothMask = await blurMask(mask, 0.002 * canvas.body.height);
-  const data = smoothMask.data.map((coverage) => coverage && 255 * smoothStep(90, 200, coverage));
-  copyPixels(canvas, canvas.photo, { ...mask, data });
+  // Steepens the blurred edge around half coverage, which leaves it smooth but crisp.
+const sharpened = await readMask(openMask(smoothMask).linear(2.3, -207));
+  copyPixels(canvas, canvas.photo, sharpened);
 }
 
 /**

@@ -1,9 +1,10 @@
 import sharp from 'sharp';
 import type { HumanParser } from '../../analysis/fullBody/humanParser.ts';
-import { parsePerson } from '../../analysis/fullBody/personParsing.ts';
+import { type ParsedPerson, parsePerson } from '../../analysis/fullBody/personParsing.ts';
+import type { RgbaImage } from '../../analysis/garmentAnalyzer.ts';
 import type { MatteModel } from '../../analysis/matteModel.ts';
-import { openRgbaImage, readRgbaImage } from '../../analysis/pixels.ts';
-import type { TryOnRenderer } from '../tryOnRenderer.ts';
+import { openMask, openRgbaImage, type PixelRectangle, readMask, readRgbaImage } from '../../analysis/pixels.ts';
+import type { TryOnGarment, TryOnRenderer } from '../tryOnRenderer.ts';
 import { estimateBody } from './body.ts';
 import { loadFabric } from './fabric.ts';
 import { drawOutfit } from './layering.ts';
@@ -13,6 +14,29 @@ const MAX_RESULT_SIZE = 1280;
 const JPEG_QUALITY = 90;
 /** In standing heights. Textures near their drawn size do not alias under bilinear sampling. */
 const TEXTURE_SIZE = 0.5;
+
+/** Room beside the person for a wide skirt or a bag, in fractions of the person's height. */
+const SIDE_MARGIN = 0.12;
+
+/** Returns the full-height strip of the photo in which anything can change. */
+function findWorkArea({ bounds, matte }: ParsedPerson): PixelRectangle {
+  const margin = Math.ceil(SIDE_MARGIN * bounds.height);
+  const left = Math.max(0, bounds.left - margin);
+  const right = Math.min(matte.width, bounds.left + bounds.width + margin);
+  return { left, top: 0, width: right - left, height: matte.height };
+}
+
+async function dressPerson(photo: RgbaImage, person: ParsedPerson, garments: TryOnGarment[]): Promise<RgbaImage> {
+  const body = estimateBody(person);
+  const textureSize = Math.ceil(TEXTURE_SIZE * body.height);
+  const [shading, fabrics] = await Promise.all([
+    extractShading(photo, body),
+    Promise.all(garments.map((garment) => loadFabric(garment, textureSize))),
+  ]);
+  const image = { ...photo, data: Buffer.from(photo.data) };
+  await drawOutfit({ image, photo, body, shading }, fabrics.filter((fabric) => fabric !== null));
+  return image;
+}
 
 export function createCompositingRenderer(matteModel: MatteModel, humanParser: HumanParser): TryOnRenderer {
   return {
@@ -25,16 +49,15 @@ export function createCompositingRenderer(matteModel: MatteModel, humanParser: H
       const person = await parsePerson(matteModel, humanParser, photo);
       if (!person) return null;
 
-      const body = estimateBody(person);
-      const textureSize = Math.ceil(TEXTURE_SIZE * body.height);
-      const fabrics = await Promise.all(garments.map((garment) => loadFabric(garment, textureSize)));
-      const image = { ...photo, data: Buffer.from(photo.data) };
-      const canvas = { image, photo, body, shading: await extractShading(photo, body) };
-      await drawOutfit(
-        canvas,
-        fabrics.filter((fabric) => fabric !== null),
-      );
-      return openRgbaImage(image).jpeg({ quality: JPEG_QUALITY }).toBuffer();
+      const area = findWorkArea(person);
+      const matte = await readMask(openMask(person.matte).extract(area));
+      const bounds = { ...person.bounds, left: person.bounds.left - area.left };
+      const areaPhoto = await readRgbaImage(openRgbaImage(photo).extract(area));
+      const { data, width, height } = await dressPerson(areaPhoto, { ...person, matte, bounds }, garments);
+      return openRgbaImage(photo)
+        .composite([{ input: data, raw: { width, height, channels: 4 }, left: area.left, top: area.top }])
+        .jpeg({ quality: JPEG_QUALITY })
+        .toBuffer();
     },
   };
 }

@@ -3,7 +3,7 @@ import { selectLabels } from '../../analysis/fullBody/labelMap.ts';
 import type { Mask } from '../../analysis/pixels.ts';
 import type { Category } from '../../items/vocabulary.ts';
 import { fitAccessory } from './accessories.ts';
-import { drawBareArms, drawBaseLayer } from './baseLayer.ts';
+import { drawBaseLayer, drawForearms } from './baseLayer.ts';
 import type { Body } from './body.ts';
 import { type Canvas, drawPanels, restorePhoto } from './canvas.ts';
 import type { Fabric } from './fabric.ts';
@@ -52,7 +52,7 @@ export async function drawOutfit(canvas: Canvas, fabrics: Fabric[]): Promise<voi
   const wornUpper = selectLabels(body.labelMap, UPPER_LABELS);
   await restorePhoto(
     canvas,
-    filterMask(wornUpper, (_x, _y, index) => replaced.data[index] === 0),
+    filterMask(wornUpper, (_x, y, index) => y < body.knee && replaced.data[index] === 0),
   );
 
   const hasInnerLayer = categories.has('top') || categories.has('dress') || !isWearing(body, 'outerwear');
@@ -62,11 +62,7 @@ export async function drawOutfit(canvas: Canvas, fabrics: Fabric[]): Promise<voi
   }));
   for (const { texture, front } of upperGarments) await drawPanels(canvas, texture, front);
   // Forearms and sleeves go over every front, because an arm can cross the body.
-  await drawBareArms(
-    canvas,
-    body.arms.filter(({ isHandVisible }) => isHandVisible),
-    erased,
-  );
+  await drawForearms(canvas, erased);
   await restorePhoto(canvas, body.armSkin);
   for (const { texture, sleeves } of upperGarments) await drawPanels(canvas, texture, sleeves);
 

@@ -21,7 +21,7 @@ import type { Panel } from './warping.ts';
 
 // In standing heights.
 /** The width of an adult's waistband when it lies flat, which gives a cutout its scale. */
-const FLAT_WAIST_WIDTH = 0.21;
+const FLAT_WAIST_WIDTH = 0.195;
 const EASE = 0.003;
 const MIN_TROUSER_RADIUS = 0.025;
 const HEM_SAG = 0.008;
@@ -51,7 +51,7 @@ function estimateLength({ mask }: Fabric, body: Body): number {
 function fitSkirt(body: Body, fabric: Fabric): Panel[] {
   const { mask } = fabric;
   const { height, waist, crotch, ankle } = body;
-  const hem = clamp(waist + estimateLength(fabric, body), crotch + 0.08 * height, ankle);
+  const hem = clamp(waist + estimateLength(fabric, body), crotch + 0.08 * height, ankle - 0.04 * height);
   const outline = smoothProfile((y) => traceOutline(mask, y), 0.08 * mask.height, 0.85 * mask.height);
   const flare = (getWidth(outline(mask.height)) - getWidth(outline(0.3 * mask.height))) / (2 * mask.height);
   const drape = widenProfile(createDrapeProfile(body, hem, flare), EASE * height);

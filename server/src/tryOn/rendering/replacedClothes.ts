@@ -1,4 +1,4 @@
-import { selectLabels } from '../../analysis/fullBody/labelMap.ts';
+import { countPixels, selectLabels } from '../../analysis/fullBody/labelMap.ts';
 import { LABEL, type Label } from '../../analysis/fullBody/labels.ts';
 import type { Mask } from '../../analysis/pixels.ts';
 import type { Category } from '../../items/vocabulary.ts';
@@ -10,10 +10,7 @@ export const UPPER_LABELS: Label[] = ['top', 'dress', 'outerwear', 'scarf', 'acc
 const MIN_WORN_AREA = 0.004;
 
 export function isWearing({ labelMap, height }: Body, label: Label): boolean {
-  let area = 0;
-  for (let index = 0; index < labelMap.data.length; index++)
-    if (labelMap.data[index] === LABEL[label]) area++;
-  return area > MIN_WORN_AREA * height ** 2;
+  return countPixels(labelMap, LABEL[label]) > MIN_WORN_AREA * height ** 2;
 }
 
 /** Tells a cuff beside the hips from the skirt of a dress or coat. */
@@ -34,7 +31,8 @@ export function selectReplacedClothes(body: Body, categories: Set<Category>): Ma
 
   const upper = filterMask(selectLabels(labelMap, UPPER_LABELS), (x, y, index) => {
     const label = labelMap.data[index];
-    const skirtTop = replacesLower && label === LABEL.dress ? waist + 0.01 * height : hip - 0.02 * height;
+    if (label === LABEL.accessory && y > body.knee) return replacesLower && y < ankle - 0.02 * height;
+const skirtTop = replacesLower && label === LABEL.dress ? waist + 0.01 * height : hip - 0.02 * height;
     const isSkirt = y > skirtTop && !isNearWrist(body, x, y);
     if (isSkirt && label !== LABEL.top) return replacesSkirt;
     return replacesSleeves && !(keepsFront && Math.abs(x - neckX) < 0.07 * height);

@@ -29,18 +29,15 @@ function traceShape(mask: Mask, margin: number): Surface | null {
 export function fitShoes(body: Body, fabric: Fabric): Panel[] {
   const { height, ankle, legs, labelMap } = body;
   const source = traceShape(removeSmallComponents(fabric.mask, 128, 1), 0);
-  const top = fabric.garmentType === 'boots' ? ankle - BOOT_SHAFT_HEIGHT * height : ankle;
-  const feet = selectLabels(
-    labelMap,
-    fabric.garmentType === 'boots' ? ['shoes', 'skin', 'legwear', 'bottom'] : ['shoes', 'skin', 'legwear'],
-  );
+  const top = fabric.garmentType === 'boots' ? ankle - BOOT_SHAFT_HEIGHT * height : ankle + 0.005 * height;
+  const feet = selectLabels(labelMap, ['shoes', 'skin', 'legwear', 'bottom', 'accessory']);
   const divider = legs.reduce((sum, { profile }) => sum + getCenter(profile(ankle)), 0) / legs.length;
   return legs.flatMap(({ side, profile }) => {
     const ankleX = getCenter(profile(ankle));
     const foot = filterMask(
       feet,
       (x, y) =>
-        y >= top - 0.02 * height &&
+        y >= top &&
         (x - divider) * side >= 0 &&
         Math.abs(x - ankleX) < MAX_FOOT_REACH * height,
     );

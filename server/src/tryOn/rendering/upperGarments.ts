@@ -27,6 +27,8 @@ const EASE = 0.004;
 const OUTERWEAR_EASE = 0.01;
 const OPEN_FRONT_RADIUS = 0.032;
 
+/** A dress is measured nearer its waist, which is narrower than a chest. */
+const DRESS_SCALE = 0.88;
 const SHORT_SLEEVE_LENGTH = 0.3;
 
 export type UpperPanels = { front: Panel[]; sleeves: Panel[] };
@@ -51,7 +53,7 @@ function chooseHem(body: Body, { category, garmentType }: Fabric, pattern: Upper
   const { height, shoulder, hip, crotch, knee, ankle } = body;
   const hem = shoulder + ((pattern.hem - pattern.shoulder) / pattern.chestWidth) * FLAT_CHEST_WIDTH * height;
   if (garmentType === 'jumpsuit') return hip;
-  if (category === 'dress') return clamp(hem, crotch + 0.08 * height, ankle);
+  if (category === 'dress') return clamp(interpolate(shoulder, hem, DRESS_SCALE), crotch + 0.08 * height, ankle - 0.04 * height);
   if (garmentType === 'coat') return clamp(hem, crotch + 0.08 * height, knee + 0.08 * height);
   return clamp(
     hem,
@@ -98,7 +100,7 @@ function createFrontPanels(body: Body, fabric: Fabric, pattern: UpperPattern, is
       return Math.abs(point.x - center) < radius ? 0 : 1;
     }
     // Straps and armholes keep the cutout's own shape.
-    return isSleeveless && point.y < shoulder + 0.095 * height ? textureOpacity : 1;
+    return isSleeveless && point.y < shoulder + 0.13 * height ? textureOpacity : 1;
   };
   return [{ source, target, getOpacity }];
 }
