@@ -7,17 +7,18 @@ export function getModelPath(fileName: string): string {
   return fileURLToPath(new URL(`../../models/${fileName}`, import.meta.url));
 }
 
-export function createOnnxSession(
-  model: Uint8Array,
-  threadCount = availableParallelism(),
-): Promise<InferenceSession> {
-  return InferenceSession.create(model, {
+export function getSessionOptions(threadCount = availableParallelism()): InferenceSession.SessionOptions {
+  return {
     intraOpNumThreads: threadCount,
     // Memory patterns add 600 MB to ISNet's footprint and do not make it faster.
     enableMemPattern: false,
     // Idle threads that spin take cores from image encoding, the other sessions and the API.
     extra: { session: { intra_op: { allow_spinning: '0' } } },
-  });
+  };
+}
+
+export function createOnnxSession(model: Uint8Array, threadCount?: number): Promise<InferenceSession> {
+  return InferenceSession.create(model, getSessionOptions(threadCount));
 }
 
 /** Runs a model whose tensors are named `input` and `output`, and fetches only that output. */
