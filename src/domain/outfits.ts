@@ -1,4 +1,4 @@
-import type { Item, Occasion, Outfit, Season } from '../types/records';
+import type { Item, Occasion, Outfit, Season, WritableFields } from '../types/records';
 import { matchesFacet } from './itemFilters';
 import { LIMITS } from './limits';
 import { normalizeSearchText, removeUnstorableCharacters, splitSearchTerms } from './text';
@@ -44,7 +44,9 @@ export function suggestOutfitName(items: readonly Item[]): string {
   return truncateName(items.slice(0, 2).map(getItemName).join(' + '), LIMITS.outfitNameLength);
 }
 
-export function getDuplicateName(name: string): string {
+export function getDuplicateFields(outfit: Outfit): WritableFields['outfit'] {
+  const { itemIds, seasons, occasions, collageLayout } = outfit;
   const suffix = ' copy';
-  return truncateName(name, LIMITS.outfitNameLength - suffix.length) + suffix;
+  const name = truncateName(outfit.name, LIMITS.outfitNameLength - suffix.length) + suffix;
+  return { name, itemIds, seasons, occasions, collageLayout, collageImageKey: null };
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-/** Any text is accepted, so that a malformed token gets the same answer as an unknown one. */
-export const shareTokenParamsSchema = z.object({ token: z.string() });
+/** 22 characters of base64url. */
+export const shareTokenParamsSchema = z.object({ token: z.string().regex(/^[\w-]{22}$/) });
 
 export const shareResponseSchema = z.object({ token: z.string(), url: z.url() });
 

@@ -56,3 +56,41 @@ export function clampPlacement(placement: CollagePlacement, aspectRatio: number)
     rotation: placement.rotation % 360,
   };
 }
+
+/** A relative change: `x` and `y` in canvas fractions, `scale` as a factor and `rotation` in degrees. */
+export type PlacementChange = { x?: number; y?: number; scale?: number; rotation?: number };
+
+export function changePlacement(
+  placement: CollagePlacement,
+  aspectRatio: number,
+  { x = 0, y = 0, scale = 1, rotation = 0 }: PlacementChange,
+): CollagePlacement {
+  'worklet';
+  const changedPlacement = {
+    itemId: placement.itemId,
+    x: placement.x + x,
+    y: placement.y + y,
+    width: placement.width * scale,
+    rotation: placement.rotation + rotation,
+  };
+  return clampPlacement(changedPlacement, aspectRatio);
+}
+
+/** Whether the rotated item covers `point`. An item smaller than `minSide` is tested at that size. */
+export function containsPoint(
+  placement: CollagePlacement,
+  aspectRatio: number,
+  point: { x: number; y: number },
+  minSide: number,
+): boolean {
+  'worklet';
+  const offsetX = point.x - placement.x;
+  const offsetY = (point.y - placement.y) / CANVAS_ASPECT_RATIO;
+  const angle = (placement.rotation * Math.PI) / 180;
+  const localX = offsetX * Math.cos(angle) + offsetY * Math.sin(angle);
+  const localY = offsetY * Math.cos(angle) - offsetX * Math.sin(angle);
+  return (
+    Math.abs(localX) <= Math.max(placement.width, minSide) / 2 &&
+    Math.abs(localY) <= Math.max(placement.width / aspectRatio, minSide) / 2
+  );
+}

@@ -23,11 +23,14 @@ export function createAutomaticLayout(
   return { backgroundColor, placements: createAutomaticPlacements(items) };
 }
 
-export function arePlacementsEqual(first: CollagePlacement[], second: CollagePlacement[]): boolean {
+export function areLayoutsEqual(first: CollageLayout, second: CollageLayout): boolean {
   const keys = ['itemId', 'x', 'y', 'width', 'rotation'] as const;
   return (
-    first.length === second.length &&
-    first.every((placement, index) => keys.every((key) => placement[key] === second[index]?.[key]))
+    first.backgroundColor === second.backgroundColor &&
+    first.placements.length === second.placements.length &&
+    first.placements.every((placement, index) =>
+      keys.every((key) => placement[key] === second.placements[index]?.[key]),
+    )
   );
 }
 
@@ -89,8 +92,9 @@ export function updateLayoutItems(
   items: Item[],
 ): CollageLayout | null {
   if (storedLayout === null) return null;
-  return arePlacementsEqual(storedLayout.placements, createAutomaticPlacements(previousItems))
-    ? createAutomaticLayout(items, storedLayout.backgroundColor)
+  const { backgroundColor } = storedLayout;
+  return areLayoutsEqual(storedLayout, createAutomaticLayout(previousItems, backgroundColor))
+    ? createAutomaticLayout(items, backgroundColor)
     : resolveCollageLayout(items, storedLayout);
 }
 
