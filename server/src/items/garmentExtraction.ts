@@ -6,7 +6,7 @@ import { encodeImage } from '../media/imageEncoding.ts';
 import { readImage, storeImage } from '../media/imageStore.ts';
 import type { Media } from '../media/mediaRepository.ts';
 
-const MIN_CONFIDENCE = 0.5;
+export const MIN_CONFIDENCE = 0.5;
 
 /** A garment whose images are stored. */
 export type ExtractedGarment = {
