@@ -1,12 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
-export function pressButton(name: string | RegExp): void {
-  fireEvent.press(screen.getByRole('button', { name }));
+// An asynchronous act also flushes the store updates that a press causes, such as persisting an edit.
+async function pressElement(role: 'button' | 'checkbox' | 'radio', name: string | RegExp): Promise<void> {
+  const element = screen.getByRole(role, { name });
+  await act(async () => fireEvent.press(element));
 }
 
-export function pressCheckbox(name: string | RegExp): void {
-  fireEvent.press(screen.getByRole('checkbox', { name }));
-}
+export const pressButton = (name: string | RegExp): Promise<void> => pressElement('button', name);
+export const pressCheckbox = (name: string | RegExp): Promise<void> => pressElement('checkbox', name);
+export const pressRadio = (name: string | RegExp): Promise<void> => pressElement('radio', name);
 
 export function typeText(label: string, text: string): void {
   fireEvent.changeText(screen.getByLabelText(label), text);

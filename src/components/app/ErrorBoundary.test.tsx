@@ -25,11 +25,11 @@ it('reports a render error', () => {
   expect(onError).toHaveBeenCalledWith(new Error('render failed'));
 });
 
-it('renders the app again from the recovery screen', () => {
+it('renders the app again from the recovery screen', async () => {
   const { state } = renderFailingScreen();
   state.isBroken = false;
 
-  pressButton('Reopen Hemline');
+  await pressButton('Reopen Hemline');
 
   expect(screen.getByText('Recovered')).toBeOnTheScreen();
 });

@@ -29,8 +29,8 @@ export function DeleteItemsSheet({ items, isOpen, onClose, onDeleted }: Props): 
   return (
     <ConfirmSheet
       title={`Delete ${describeItems(items)}?`}
-      description={`Photos and details are gone for good, and past wears will read “deleted item”.${outfitNote} To keep the history, archive instead.`}
-      confirmLabel="Delete"
+      description={`Photos and details are lost, and past wears will read “deleted item”.${outfitNote} To keep the history, archive instead.`}
+      confirmLabel="Delete for good"
       isOpen={isOpen}
       onConfirm={deleteItems}
       onClose={onClose}

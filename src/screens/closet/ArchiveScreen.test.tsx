@@ -8,7 +8,7 @@ it('restores an archived item', async () => {
     route: { name: 'Archive' },
   });
 
-  pressButton('Restore Old coat');
+  await pressButton('Restore Old coat');
   await syncNow();
 
   expect(api.getRecords('item')).toMatchObject([{ status: 'active' }]);

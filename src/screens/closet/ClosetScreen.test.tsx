@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { pressButton, pressCheckbox, typeText } from '../../../test/interactions';
+import { pressButton, pressCheckbox, pressRadio, typeText } from '../../../test/interactions';
 import { CLOSET_ID, createCloset, createItem, createLabel } from '../../../test/recordFactories';
 import { renderApp } from '../../../test/renderApp';
 
@@ -12,9 +12,9 @@ function queryTile(name: string) {
   return screen.queryByRole('button', { name });
 }
 
-function selectBothItems() {
+async function selectBothItems() {
   fireEvent(screen.getByRole('button', { name: 'Linen shirt' }), 'longPress');
-  pressCheckbox('Blue jeans');
+  await pressCheckbox('Blue jeans');
 }
 
 it('invites the first item in an empty closet', async () => {
@@ -32,7 +32,7 @@ it.each(['review', 'archived', 'failed'] as const)('hides an item with the statu
 it('narrows the grid to a category pill', async () => {
   await renderApp({ records: { item: [shirt, jeans] } });
 
-  pressCheckbox('Bottoms, 1');
+  await pressCheckbox('Bottoms, 1');
 
   expect(screen.getAllByRole('button', { name: /Linen shirt|Blue jeans/ })).toEqual([
     queryTile('Blue jeans'),
@@ -51,7 +51,7 @@ it('shows every item again after Clear', async () => {
   await renderApp({ records: { item: [shirt] } });
   typeText('Search name, brand or label', 'kimono');
 
-  pressButton('Clear');
+  await pressButton('Clear');
 
   expect(queryTile('Linen shirt')).toBeOnTheScreen();
 });
@@ -59,18 +59,18 @@ it('shows every item again after Clear', async () => {
 it('switches to another closet', async () => {
   await renderApp({ records: { closet: closets, item: [shirt, { ...jeans, closetId: cabin.id }] } });
 
-  pressButton('My Closet, switch closet');
-  fireEvent.press(screen.getByRole('radio', { name: 'Cabin' }));
+  await pressButton('My Closet, switch closet');
+  await pressRadio('Cabin');
 
   expect(queryTile('Blue jeans')).toBeOnTheScreen();
 });
 
 it('moves the selected items to another closet', async () => {
   const { api, syncNow } = await renderApp({ records: { closet: closets, item: [shirt, jeans] } });
-  selectBothItems();
+  await selectBothItems();
 
-  pressButton('Move selected items');
-  pressButton('Cabin');
+  await pressButton('Move selected items');
+  await pressButton('Cabin');
   await syncNow();
 
   expect(api.getRecords('item').map((item) => item.closetId)).toEqual([cabin.id, cabin.id]);
@@ -79,11 +79,11 @@ it('moves the selected items to another closet', async () => {
 it('labels the selected items', async () => {
   const label = createLabel({ name: 'Travel' });
   const { api, syncNow } = await renderApp({ records: { label: [label], item: [shirt, jeans] } });
-  selectBothItems();
+  await selectBothItems();
 
-  pressButton('Label selected items');
-  pressCheckbox('Travel');
-  pressButton('Apply');
+  await pressButton('Label selected items');
+  await pressCheckbox('Travel');
+  await pressButton('Apply');
   await syncNow();
 
   expect(api.getRecords('item').map((item) => item.labelIds)).toEqual([[label.id], [label.id]]);
@@ -91,20 +91,20 @@ it('labels the selected items', async () => {
 
 it('brings archived items back on Undo', async () => {
   await renderApp({ records: { item: [shirt, jeans] } });
-  selectBothItems();
-  pressButton('Archive selected items');
+  await selectBothItems();
+  await pressButton('Archive selected items');
 
-  pressButton('Undo');
+  await pressButton('Undo');
 
   expect(queryTile('Blue jeans')).toBeOnTheScreen();
 });
 
 it('deletes the selected items after confirmation', async () => {
   const { api, syncNow } = await renderApp({ records: { item: [shirt, jeans] } });
-  selectBothItems();
+  await selectBothItems();
 
-  pressButton('Delete selected items');
-  fireEvent.press(screen.getAllByText('Delete').at(-1)!);
+  await pressButton('Delete selected items');
+  await pressButton('Delete for good');
   await syncNow();
 
   expect(api.getRecords('item')).toEqual([]);
@@ -113,9 +113,9 @@ it('deletes the selected items after confirmation', async () => {
 it('counts the unsent changes while offline', async () => {
   const { setOnline } = await renderApp({ records: { item: [shirt, jeans] } });
   await setOnline(false);
-  selectBothItems();
+  await selectBothItems();
 
-  pressButton('Archive selected items');
+  await pressButton('Archive selected items');
 
   expect(screen.getByText('Offline · 2 changes waiting to sync')).toBeOnTheScreen();
 });

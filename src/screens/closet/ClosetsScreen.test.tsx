@@ -11,9 +11,9 @@ const closets = [createCloset({ id: CLOSET_ID }), cabin, studio];
 it('creates a closet', async () => {
   await renderApp({ route });
 
-  pressButton('New closet');
+  await pressButton('New closet');
   typeText('Closet name', 'Cabin');
-  pressButton('Create closet');
+  await pressButton('Create closet');
 
   expect(screen.getByText('Cabin')).toBeOnTheScreen();
 });
@@ -21,8 +21,8 @@ it('creates a closet', async () => {
 it('refuses a blank name', async () => {
   await renderApp({ route });
 
-  pressButton('New closet');
-  pressButton('Create closet');
+  await pressButton('New closet');
+  await pressButton('Create closet');
 
   expect(screen.getByText('Enter a name.')).toBeOnTheScreen();
 });
@@ -30,10 +30,10 @@ it('refuses a blank name', async () => {
 it('renames a closet', async () => {
   await renderApp({ route });
 
-  pressButton('Actions for My Closet');
-  pressButton('Rename');
+  await pressButton('Actions for My Closet');
+  await pressButton('Rename');
   typeText('Closet name', 'Home');
-  pressButton('Save');
+  await pressButton('Save');
 
   expect(screen.getByRole('button', { name: 'Actions for Home' })).toBeOnTheScreen();
 });
@@ -41,7 +41,7 @@ it('renames a closet', async () => {
 it('moves a closet up', async () => {
   await renderApp({ records: { closet: closets }, route });
 
-  pressButton('Move Studio up');
+  await pressButton('Move Studio up');
 
   expect(screen.getAllByText(/^(Cabin|Studio)$/).map((text) => text.props.children)).toEqual([
     'Studio',
@@ -52,7 +52,7 @@ it('moves a closet up', async () => {
 it('does not delete the last closet', async () => {
   await renderApp({ route });
 
-  pressButton('Actions for My Closet');
+  await pressButton('Actions for My Closet');
 
   expect(screen.getByRole('button', { name: 'Delete' })).toBeDisabled();
 });
@@ -61,9 +61,9 @@ it('moves a closet’s items to the chosen closet before deleting it', async () 
   const item = createItem({ closetId: cabin.id, status: 'archived' });
   const { api, syncNow } = await renderApp({ records: { closet: closets, item: [item] }, route });
 
-  pressButton('Actions for Cabin');
-  pressButton('Delete');
-  pressButton('Studio');
+  await pressButton('Actions for Cabin');
+  await pressButton('Delete');
+  await pressButton('Studio');
   await syncNow();
 
   expect(api.getRecords('item')).toMatchObject([{ closetId: studio.id }]);

@@ -21,8 +21,8 @@ it('shows a dash for the cost-per-wear of an unworn item', async () => {
 it('archives the item', async () => {
   const { api, syncNow } = await renderApp({ records: { item: [item] }, route });
 
-  pressButton('More actions');
-  pressButton('Archive');
+  await pressButton('More actions');
+  await pressButton('Archive');
   await syncNow();
 
   expect(api.getRecords('item')).toMatchObject([{ status: 'archived' }]);
@@ -35,8 +35,8 @@ it('names the outfits that a deletion changes', async () => {
     route,
   });
 
-  pressButton('More actions');
-  pressButton('Delete');
+  await pressButton('More actions');
+  await pressButton('Delete');
 
   expect(screen.getByText(/This changes 1 outfit\./)).toBeOnTheScreen();
 });

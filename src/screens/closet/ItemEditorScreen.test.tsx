@@ -12,7 +12,7 @@ async function renderEditor(fields: Partial<Item> = {}, labels: Label[] = []) {
   });
 
   async function saveItem(buttonName = 'Save changes') {
-    pressButton(buttonName);
+    await pressButton(buttonName);
     await app.syncNow();
     return app.api.getRecords('item')[0];
   }
@@ -39,7 +39,7 @@ it('explains a price that it cannot read', async () => {
   await renderEditor();
   typeText('Price', 'cheap');
 
-  pressButton('Save changes');
+  await pressButton('Save changes');
 
   expect(screen.getByText('Enter a price like 59.90')).toBeOnTheScreen();
 });
@@ -53,7 +53,7 @@ it('adds an item in review to the closet', async () => {
 it('clears the type when the category changes', async () => {
   const { saveItem } = await renderEditor();
 
-  pressCheckbox('Outerwear');
+  await pressCheckbox('Outerwear');
 
   expect(await saveItem()).toMatchObject({ category: 'outerwear', garmentType: null });
 });
@@ -61,9 +61,9 @@ it('clears the type when the category changes', async () => {
 it('creates a label and puts it on the item', async () => {
   const { api, saveItem } = await renderEditor();
 
-  pressButton('New label');
+  await pressButton('New label');
   typeText('Label name', ' Travel ');
-  pressButton('Add label');
+  await pressButton('Add label');
   const savedItem = await saveItem();
 
   expect(api.getRecords('label')).toMatchObject([{ id: savedItem?.labelIds[0], name: 'Travel' }]);
@@ -73,9 +73,9 @@ it('reuses a label whose name differs only in case', async () => {
   const label = createLabel({ name: 'Travel' });
   const { saveItem } = await renderEditor({}, [label]);
 
-  pressButton('New label');
+  await pressButton('New label');
   typeText('Label name', 'travel');
-  pressButton('Add label');
+  await pressButton('Add label');
 
   expect(await saveItem()).toMatchObject({ labelIds: [label.id] });
 });
@@ -94,7 +94,7 @@ it('asks before leaving with changes', async () => {
   await renderEditor();
   typeText('Brand', 'Northfield');
 
-  pressButton('Close');
+  await pressButton('Close');
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });

@@ -11,9 +11,9 @@ const options = {
 it('renames a label', async () => {
   await renderApp(options);
 
-  pressButton('Rename Travel');
+  await pressButton('Rename Travel');
   typeText('Label name', 'Trips');
-  pressButton('Save');
+  await pressButton('Save');
 
   expect(screen.getByText('Trips')).toBeOnTheScreen();
 });
@@ -21,9 +21,9 @@ it('renames a label', async () => {
 it('refuses the name of another label', async () => {
   await renderApp(options);
 
-  pressButton('Rename Travel');
+  await pressButton('Rename Travel');
   typeText('Label name', 'work ');
-  pressButton('Save');
+  await pressButton('Save');
 
   expect(screen.getByText('You already have a label with that name.')).toBeOnTheScreen();
 });
@@ -31,7 +31,7 @@ it('refuses the name of another label', async () => {
 it('deletes a label', async () => {
   await renderApp(options);
 
-  pressButton('Delete Travel');
+  await pressButton('Delete Travel');
 
   expect(screen.queryByText('Travel')).toBeNull();
 });
