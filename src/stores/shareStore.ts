@@ -1,20 +1,35 @@
+import { areLayoutsEqual, resolveCollageLayout } from '../domain/collage/collageLayout';
+import { getItemImageKey } from '../domain/itemImage';
 import { ApiError } from '../services/api/apiError';
-import type { CollageLayout, Outfit } from '../types/records';
+import type { CollageLayout, Item } from '../types/records';
 import type { UserDependencies } from './storeDependencies';
+
+/** A local image, and what it was drawn from. */
+export type CapturedCollage = { imageUri: string; items: Item[]; layout: CollageLayout };
 
 /** The links themselves are synced records. Both actions reject with an ApiError. */
 export type ShareStore = {
-  /** `imageUri` is the capture of `layout`, which draws `outfit`. */
-  createShareLink: (outfit: Outfit, layout: CollageLayout, imageUri: string) => Promise<void>;
+  createShareLink: (outfitId: string, capture: CapturedCollage) => Promise<void>;
   revokeShareLink: (token: string) => Promise<void>;
 };
 
-function serializeCollage(outfit: Outfit | undefined): string {
-  return JSON.stringify([outfit?.itemIds, outfit?.collageLayout]);
-}
-
 export function createShareStore(dependencies: UserDependencies): ShareStore {
   const { apiClient, recordStore, recordActions, syncNow, uploadImage } = dependencies;
+
+  /** Always stores the layout. The image is attached only if the outfit has not changed since its capture. */
+  function saveCollage(outfitId: string, capture: CapturedCollage, imageKey: string): void {
+    const { records } = recordStore.getState();
+    const outfit = records.outfit.get(outfitId);
+    if (!outfit) throw new ApiError({ code: 'not_found', message: `Outfit ${outfitId} was deleted` });
+
+    const items = outfit.itemIds.flatMap((itemId) => records.item.get(itemId) ?? []);
+    const collageLayout = resolveCollageLayout(items, outfit.collageLayout);
+    const isCaptureCurrent =
+      areLayoutsEqual(collageLayout, capture.layout) &&
+      items.map(getItemImageKey).join() === capture.items.map(getItemImageKey).join();
+    const collageImageKey = isCaptureCurrent ? imageKey : null;
+    recordActions.updateRecord('outfit', outfitId, { collageLayout, collageImageKey });
+  }
 
   /** The server has to hold the outfit as it is on screen before anyone can open its link. */
   async function sendOutfitEdits(outfitId: string): Promise<void> {
@@ -25,15 +40,13 @@ export function createShareStore(dependencies: UserDependencies): ShareStore {
   }
 
   return {
-    createShareLink: async (outfit, collageLayout, imageUri) => {
-      const collageImageKey = await uploadImage(imageUri, 'collage');
-      // An edit made during the upload is newer than the capture, and must not be overwritten by it.
-      const currentOutfit = recordStore.getState().records.outfit.get(outfit.id);
-      if (serializeCollage(currentOutfit) === serializeCollage(outfit)) {
-        recordActions.updateRecord('outfit', outfit.id, { collageLayout, collageImageKey });
-      }
-      await sendOutfitEdits(outfit.id);
-      await apiClient.POST('/outfits/{id}/share', { params: { path: { id: outfit.id } } });
+    createShareLink: async (outfitId, capture) => {
+      const imageKey = await uploadImage(capture.imageUri, 'collage');
+      // Another device may have deleted an item that the capture still shows.
+      await syncNow();
+      saveCollage(outfitId, capture, imageKey);
+      await sendOutfitEdits(outfitId);
+      await apiClient.POST('/outfits/{id}/share', { params: { path: { id: outfitId } } });
       await syncNow();
     },
     revokeShareLink: async (token) => {

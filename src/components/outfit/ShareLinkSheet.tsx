@@ -48,7 +48,8 @@ export function ShareLinkSheet({ outfit, isOpen, onClose }: Props): ReactElement
 
   async function createLink(): Promise<void> {
     const layout = resolveCollageLayout(items, outfit.collageLayout);
-    await shareStore.createShareLink(outfit, layout, await captureCollage(items, layout));
+    const imageUri = await captureCollage(items, layout);
+    await shareStore.createShareLink(outfit.id, { imageUri, items, layout });
   }
 
   async function revokeLink(token: string): Promise<void> {

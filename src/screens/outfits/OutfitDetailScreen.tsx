@@ -53,6 +53,7 @@ function OutfitDetail({ navigation, outfit }: Props & { outfit: Outfit }): React
   const { showToast } = useToast();
   const wearToday = useWearToday();
   const [openSheet, setOpenSheet] = useState<'share' | 'delete' | null>(null);
+  const isIncomplete = isOutfitIncomplete(items);
   const isEmpty = items.length === 0;
 
   function duplicateOutfit(): void {
@@ -76,7 +77,7 @@ function OutfitDetail({ navigation, outfit }: Props & { outfit: Outfit }): React
       <ScreenScrollView>
         <OutfitOverview
           outfit={outfit}
-          isIncomplete={isOutfitIncomplete(items)}
+          isIncomplete={isIncomplete}
           isShared={isShared}
           onEdit={() => navigation.navigate('OutfitBuilder', { outfitId })}
         />
@@ -95,7 +96,7 @@ function OutfitDetail({ navigation, outfit }: Props & { outfit: Outfit }): React
               isDisabled: isEmpty,
               onPress: () => navigation.navigate('TryOn', { itemIds: outfit.itemIds }),
             },
-            { icon: 'content-copy', label: 'Duplicate', isDisabled: isEmpty, onPress: duplicateOutfit },
+            { icon: 'content-copy', label: 'Duplicate', isDisabled: isIncomplete, onPress: duplicateOutfit },
           ]}
         />
         <StatisticsCard
