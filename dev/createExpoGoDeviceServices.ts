@@ -11,6 +11,7 @@ const fakeNotifications: NotificationService = {
     token: `expo-go-${Platform.OS}`,
     platform: Platform.OS === 'ios' ? 'ios' : 'android',
   }),
+  deletePushToken: async () => {},
   addTapListener: () => () => {},
 };
 

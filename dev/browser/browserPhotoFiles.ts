@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import type { PhotoFiles, UploadRequest } from '../../src/services/device/deviceServices';
-import { renderPhoto } from '../../src/services/device/renderPhoto';
+import { HEADER_BYTE_COUNT, renderPhoto } from '../../src/services/device/renderPhoto';
 
 const CACHE_NAME = 'document-directory';
 
@@ -67,7 +67,8 @@ export async function createBrowserPhotoFiles(): Promise<PhotoFiles> {
 
     async preparePhoto(sourceUri, directory, edit) {
       const source = await readBlob(sourceUri);
-      const photo = await renderPhoto({ uri: sourceUri, mimeType: source.type }, edit);
+      const header = new Uint8Array(await source.slice(0, HEADER_BYTE_COUNT).arrayBuffer());
+      const photo = await renderPhoto({ uri: sourceUri, header }, edit);
       const path = `${directory}/${randomUUID()}.${photo.extension}`;
       await writeFile(path, await readBlob(photo.uri));
       return { path, width: photo.width, height: photo.height };

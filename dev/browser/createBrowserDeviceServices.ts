@@ -27,6 +27,7 @@ function createBrowserNotifications(host: PreviewHost): NotificationService {
     getPermissionStatus: () => host.getPermissionStatus('notifications'),
     requestPermission: () => host.requestPermission('notifications'),
     getPushToken: async () => ({ token: await host.getPushToken(), platform: 'ios' }),
+    deletePushToken: async () => {},
     addTapListener(listener) {
       const handleTap = (event: Event) => event instanceof CustomEvent && listener(event.detail);
       window.addEventListener(NOTIFICATION_TAP_EVENT, handleTap);

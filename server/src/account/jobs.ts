@@ -1,3 +1,4 @@
 import type { Job } from '../jobs/job.ts';
+import { purgeDeletedAccountsJob } from './deletion.ts';
 
-export const accountJobs: Job[] = [];
+export const accountJobs: Job[] = [purgeDeletedAccountsJob];

@@ -54,7 +54,7 @@ export type DownloadRequest = {
 export type PhotoFiles = {
   /**
    * Stores an upright copy of the local image `sourceUri` under a new name in `directory`, within the upload
-   * limits: as JPEG, or as WebP if the source format can have alpha. Rejects if the image is unreadable.
+   * limits: as JPEG, or as WebP if the source's format can have alpha. Rejects if the image is unreadable.
    * Decoding takes the image's full size in memory, so await each call before making the next.
    */
   preparePhoto(sourceUri: string, directory: string, edit?: PhotoEdit): Promise<StoredPhoto>;
@@ -123,6 +123,8 @@ export type NotificationService = {
   requestPermission(): Promise<PermissionStatus>;
   /** Rejects if the device cannot reach its push service. */
   getPushToken(): Promise<PushToken>;
+  /** Invalidates the token, so that a server that still holds it can no longer reach this device. */
+  deletePushToken(): Promise<void>;
   /**
    * Calls `listener` with the deep link of each tapped notification, including the one that launched the app.
    * Returns the function that unsubscribes.

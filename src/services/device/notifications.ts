@@ -32,6 +32,8 @@ const notificationService: NotificationService = {
     return { token: data, platform: Platform.OS === 'ios' ? 'ios' : 'android' };
   },
 
+  deletePushToken: () => Notifications.unregisterForNotificationsAsync(),
+
   addTapListener(listener) {
     function handleResponse(response: Notifications.NotificationResponse | null): void {
       const url = response?.notification.request.content.data?.url;

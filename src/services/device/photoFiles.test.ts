@@ -3,7 +3,7 @@ import { photoFiles } from './photoFiles';
 import { renderPhoto } from './renderPhoto';
 
 // expo-file-system runs on the in-memory native module that it ships for Jest.
-jest.mock('./renderPhoto', () => ({ renderPhoto: jest.fn() }));
+jest.mock('./renderPhoto', () => ({ HEADER_BYTE_COUNT: 12, renderPhoto: jest.fn() }));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
 const DOWNLOAD = { url: 'https://example.com/media/key', headers: {}, path: 'user/images/key' };
@@ -22,8 +22,9 @@ afterEach(() => {
 it('stores a prepared photo under a path relative to the document directory', async () => {
   const { uri } = writeFile(new File(Paths.cache, 'rendered.jpeg'), 'pixels');
   jest.mocked(renderPhoto).mockResolvedValue({ uri, width: 30, height: 40, extension: 'jpeg' });
+  const source = writeFile(new File(Paths.cache, 'picked.heic'), 'source');
 
-  const { path } = await photoFiles.preparePhoto('file:///picked.heic', 'user/uploads');
+  const { path } = await photoFiles.preparePhoto(source.uri, 'user/uploads');
 
   expect(path).toMatch(/^user\/uploads\/[\w-]+\.jpeg$/);
   expect(await new File(Paths.document, path).text()).toBe('pixels');

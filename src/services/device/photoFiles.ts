@@ -1,10 +1,19 @@
 import { randomUUID } from 'expo-crypto';
-import { Directory, File, Paths, UploadType } from 'expo-file-system';
+import { Directory, File, FileMode, Paths, UploadType } from 'expo-file-system';
 import type { PhotoFiles } from './deviceServices';
-import { renderPhoto } from './renderPhoto';
+import { HEADER_BYTE_COUNT, renderPhoto } from './renderPhoto';
 
 function getFile(path: string): File {
   return new File(Paths.document, path);
+}
+
+function readHeader(file: File): Uint8Array {
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    return handle.readBytes(HEADER_BYTE_COUNT);
+  } finally {
+    handle.close();
+  }
 }
 
 function deleteIfPresent(entry: File | Directory): void {
@@ -21,7 +30,7 @@ async function moveToPath(source: File, path: string): Promise<void> {
 
 export const photoFiles: PhotoFiles = {
   async preparePhoto(sourceUri, directory, edit) {
-    const photo = await renderPhoto({ uri: sourceUri, mimeType: new File(sourceUri).type }, edit);
+    const photo = await renderPhoto({ uri: sourceUri, header: readHeader(new File(sourceUri)) }, edit);
     const path = `${directory}/${randomUUID()}.${photo.extension}`;
     await moveToPath(new File(photo.uri), path);
     return { path, width: photo.width, height: photo.height };

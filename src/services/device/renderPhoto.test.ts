@@ -7,7 +7,7 @@ jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
 }));
 
-const JPEG_SOURCE = { uri: 'file:///cache/photo.jpg', mimeType: 'image/jpeg' };
+const JPEG_SOURCE = { uri: 'file:///cache/photo.jpg', header: Buffer.from('\xff\xd8\xff', 'latin1') };
 
 /** Tracks the size as the native context does, and rejects a crop out of bounds as Android does. */
 function createFakeContext(sourceSize: ImageSize) {
@@ -50,14 +50,15 @@ it('does not enlarge a small photo', async () => {
 });
 
 it.each([
-  ['image/heic', 'jpeg'],
-  ['image/jpeg', 'jpeg'],
-  ['image/png', 'webp'],
-  ['image/webp', 'webp'],
-])('encodes %s as %s', async (mimeType, extension) => {
+  ['HEIC', 'jpeg', '\0\0\0\x18ftypheic'],
+  ['JPEG', 'jpeg', '\xff\xd8\xff\xe0\0\x10JFIF'],
+  ['PNG', 'webp', '\x89PNG\r\n\x1a\n'],
+  ['WebP', 'webp', 'RIFF\n\0\0\0WEBP'],
+  ['AVIF', 'webp', '\0\0\0\x1cftypavif'],
+])('encodes %s bytes under a .jpg name as %s', async (_format, extension, header) => {
   createFakeContext({ width: 640, height: 480 });
 
-  const photo = await renderPhoto({ uri: 'file:///cache/photo', mimeType });
+  const photo = await renderPhoto({ ...JPEG_SOURCE, header: Buffer.from(header, 'latin1') });
 
   expect(photo).toMatchObject({ uri: `file:///cache/out.${extension}`, extension });
 });

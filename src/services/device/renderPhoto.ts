@@ -4,7 +4,9 @@ import type { ImageSize, PhotoEdit } from './deviceServices';
 
 // At this quality even 2048 x 2048 pixels of noise stay under LIMITS.imageBytes.
 const COMPRESSION_QUALITY = 0.85;
-const MIME_TYPES_WITH_ALPHA = ['image/png', 'image/webp', 'image/gif', 'image/avif'];
+// A file's name can be wrong or lack an extension, so its first bytes decide whether it can have alpha.
+const ALPHA_FORMAT_SIGNATURE = /^(.PNG|GIF8|RIFF.{4}WEBP|.{4}ftypavif)/s;
+export const HEADER_BYTE_COUNT = 12;
 
 export type RenderedPhoto = ImageSize & { uri: string; extension: string };
 
@@ -24,7 +26,7 @@ function getUploadSize({ width, height }: ImageSize): ImageSize {
 
 /** Applies `edit`, downscales to the upload limit and encodes the result as a temporary file. */
 export async function renderPhoto(
-  source: { uri: string; mimeType: string },
+  source: { uri: string; header: Uint8Array },
   edit?: PhotoEdit,
 ): Promise<RenderedPhoto> {
   const context = ImageManipulator.manipulate(source.uri);
@@ -44,7 +46,8 @@ export async function renderPhoto(
     }
     const image = await context.resize(getUploadSize(size)).renderAsync();
 
-    const format = MIME_TYPES_WITH_ALPHA.includes(source.mimeType) ? SaveFormat.WEBP : SaveFormat.JPEG;
+    const canHaveAlpha = ALPHA_FORMAT_SIGNATURE.test(String.fromCharCode(...source.header));
+    const format = canHaveAlpha ? SaveFormat.WEBP : SaveFormat.JPEG;
     const { uri, width, height } = await image.saveAsync({ format, compress: COMPRESSION_QUALITY });
     image.release();
     return { uri, width, height, extension: format };

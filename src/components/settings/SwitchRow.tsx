@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { playSelectionHaptic } from '../../services/haptics';
+import { colors } from '../../styles/colors';
+import { layoutStyles } from '../../styles/layoutStyles';
+import { radii, spacing } from '../../styles/metrics';
+import { AppText } from '../common/AppText';
+import { Touchable } from '../common/Touchable';
+
+const THUMB_SIZE = 24;
+const THUMB_TRAVEL = 20;
+const TRACK_PADDING = 3;
+const ANIMATION_DURATION_MS = 150;
+
+type Props = { label: string; accessibilityLabel: string; isOn: boolean; onChange: (isOn: boolean) => void };
+
+/** The whole row is the switch, which gives it a full-size touch target. */
+export function SwitchRow({ label, accessibilityLabel, isOn, onChange }: Props): ReactElement {
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: ANIMATION_DURATION_MS }) }],
+  }));
+
+  function handlePress(): void {
+    playSelectionHaptic();
+    onChange(!isOn);
+  }
+
+  return (
+    <Touchable
+      role="switch"
+      aria-label={accessibilityLabel}
+      aria-checked={isOn}
+      onPress={handlePress}
+      style={switchRowStyle}
+    >
+      <AppText variant="bodyMedium" style={layoutStyles.fill}>
+        {label}
+      </AppText>
+      <View style={[styles.track, isOn && styles.activeTrack]}>
+        <Animated.View style={[styles.thumb, thumbStyle]} />
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 50,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xs,
+  },
+  track: {
+    width: THUMB_SIZE + THUMB_TRAVEL + 2 * TRACK_PADDING,
+    padding: TRACK_PADDING,
+    borderRadius: radii.round,
+    backgroundColor: colors.borderStrong,
+  },
+  activeTrack: { backgroundColor: colors.textPrimary },
+  thumb: {
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    borderRadius: radii.round,
+    backgroundColor: colors.surface,
+  },
+});
+
+export const switchRowStyle = styles.row;
