@@ -1,13 +1,13 @@
 import type { Body } from './body.ts';
 import type { Fabric } from './fabric.ts';
-import { createProfileSurface, createSpan, getCenter, getWidth } from './geometry.ts';
+import { createProfileSurface, createSpan, widenProfile } from './geometry.ts';
 import type { Panel } from './warping.ts';
 
 /** A box in photo pixels. `alignment` is the share of the item's height that lies above `y`. */
 type Placement = { x: number; y: number; maxWidth: number; maxHeight: number; alignment: number };
 
 function choosePlacement(body: Body, { category, garmentType }: Fabric): Placement {
-  const { height, face, neckX, shoulder, waist, torso, arms } = body;
+  const { height, face, neckX, shoulder, arms } = body;
   const faceX = face.left + face.width / 2;
   const createPlacement = (
     x: number,
@@ -24,7 +24,7 @@ function choosePlacement(body: Body, { category, garmentType }: Fabric): Placeme
   });
   switch (garmentType) {
     case 'hat':
-      return createPlacement(faceX, face.top + 0.25 * face.height, 0.15, 0.095, 1);
+      return createPlacement(faceX, face.top + 0.32 * face.height, 0.16, 0.105, 1);
     case 'sunglasses':
       return createPlacement(faceX, face.top + 0.42 * face.height, 0.088, 0.04, 0.5);
     case 'scarf':
@@ -32,14 +32,6 @@ function choosePlacement(body: Body, { category, garmentType }: Fabric): Placeme
       return createPlacement(neckX, shoulder, 0.14, 0.24);
     case 'jewelry':
       return createPlacement(neckX, shoulder, 0.07, 0.08);
-    case 'belt':
-      return createPlacement(
-        getCenter(torso.profile(waist)),
-        waist,
-        getWidth(torso.profile(waist)) / height,
-        0.05,
-        0.5,
-      );
     default: {
       const { wrist, side } = arms.reduce((lowest, arm) => (arm.wrist.y > lowest.wrist.y ? arm : lowest));
       const size = category === 'bag' ? 0.21 : 0.13;
@@ -48,9 +40,18 @@ function choosePlacement(body: Body, { category, garmentType }: Fabric): Placeme
   }
 }
 
+/** Stretches the lower part of the cutout, which is the front of a coiled belt, around the waist. */
+function fitBelt({ torso, waist, height }: Body, { mask }: Fabric): Panel {
+  return {
+    source: createProfileSurface(() => ({ left: 0, right: mask.width }), 0.5 * mask.height, 0.9 * mask.height),
+    target: createProfileSurface(widenProfile(torso.profile, 0.005 * height), waist, waist + 0.022 * height, 0.003 * height),
+  };
+}
+
 /** Places a rigid item in its own shape: where it is worn, or else in the lower hand. */
 export function fitAccessory(body: Body, fabric: Fabric): Panel[] {
-  const { width, height } = fabric.mask;
+  if (fabric.garmentType === 'belt') return [fitBelt(body, fabric)];
+const { width, height } = fabric.mask;
   const { x, y, maxWidth, maxHeight, alignment } = choosePlacement(body, fabric);
   const scale = Math.min(maxWidth / width, maxHeight / height);
   const top = y - alignment * height * scale;

@@ -2,8 +2,9 @@ import { selectLabels } from '../../analysis/fullBody/labelMap.ts';
 import type { RgbaImage } from '../../analysis/garmentAnalyzer.ts';
 import type { Mask } from '../../analysis/pixels.ts';
 import { type Arm, createArmSurface } from './arms.ts';
+import type { Body } from './body.ts';
 import { type Canvas, copyPixels, drawPanels } from './canvas.ts';
-import { createProfileSurface, createSpan, findMedian, smoothStep, type Surface } from './geometry.ts';
+import { createProfileSurface, createSpan, findMedian, interpolate, type Profile, smoothStep, type Surface } from './geometry.ts';
 import { inpaintRows } from './inpainting.ts';
 import { growMask, invertMask } from './maskFilters.ts';
 import { filterMask } from './maskRows.ts';
@@ -45,18 +46,25 @@ function createSkinTexture({ photo, body }: Canvas): RgbaImage {
   return createLimbTexture(photo, selectLabels(body.labelMap, ['skin']));
 }
 
+function createNeck({ face, neckX, shoulder, height }: Body): Surface {
+  const [top, bottom] = [shoulder - 0.07 * height, shoulder + 0.02 * height];
+  const getSpan: Profile = (y) => createSpan(interpolate(face.left + face.width / 2, neckX, smoothStep(top, bottom, y)), 0.028 * height);
+  return createProfileSurface(getSpan, top, bottom);
+}
+
 function createBareArm({ body }: Canvas, arm: Arm): Surface {
   // An arm whose hand is hidden runs on behind the hip.
   return createArmSurface(arm, body.height, arm.isHandVisible ? 1.04 : 1.2, -0.001);
 }
 
-/** Paints the forearms that end in a visible hand over the body, where `clip` covers them. */
-export function drawForearms(canvas: Canvas, clip: Mask): Promise<void> {
+/** Paints the arms that end in a visible hand over the body, where `clip` covers them. */
+export function drawVisibleArms(canvas: Canvas, clip: Mask): Promise<void> {
   const { arms, shoulder, height } = canvas.body;
   const surfaces = arms.filter(({ isHandVisible }) => isHandVisible).map((arm) => createBareArm(canvas, arm));
-  const data = clip.data.slice();
-  for (let y = 0; y < Math.min(clip.height, shoulder + 0.18 * height); y++) {
-    const opacity = smoothStep(shoulder + 0.1 * height, shoulder + 0.18 * height, y);
+  // Fading in below the shoulder avoids a seam against the chest.
+const data = clip.data.slice();
+  for (let y = 0; y < Math.min(clip.height, shoulder + 0.1 * height); y++) {
+    const opacity = smoothStep(shoulder + 0.06 * height, shoulder + 0.1 * height, y);
     for (let index = y * clip.width; index < (y + 1) * clip.width; index++) data[index]! *= opacity;
   }
   return drawLimbs(canvas, createSkinTexture(canvas), surfaces, { ...clip, data });
@@ -79,10 +87,7 @@ export async function drawBaseLayer(canvas: Canvas, replaced: Mask, areLegsBare:
   copyPixels(canvas, inpaintRows(photo, background, 0.01 * height), erased);
 
   const skinTexture = createSkinTexture(canvas);
-  const neck = createProfileSurface(
-    () => createSpan(body.neckX, 0.027 * height),
-    shoulder - 0.07 * height, shoulder + 0.02 * height,
-  );
+  const neck = createNeck(body);
   const chest = createFrontSurface(body.torso.profile, shoulder, hip, 0.03 * height);
   const arms = body.arms.map((arm) => createBareArm(canvas, arm));
 await drawLimbs(canvas, skinTexture, [neck, ...arms, chest], erased);

@@ -3,7 +3,7 @@ import { selectLabels } from '../../analysis/fullBody/labelMap.ts';
 import type { Mask } from '../../analysis/pixels.ts';
 import type { Category } from '../../items/vocabulary.ts';
 import { fitAccessory } from './accessories.ts';
-import { drawBaseLayer, drawForearms } from './baseLayer.ts';
+import { drawBaseLayer, drawVisibleArms } from './baseLayer.ts';
 import type { Body } from './body.ts';
 import { type Canvas, drawPanels, restorePhoto } from './canvas.ts';
 import type { Fabric } from './fabric.ts';
@@ -61,8 +61,8 @@ export async function drawOutfit(canvas: Canvas, fabrics: Fabric[]): Promise<voi
     ...fitUpperGarment(body, fabric, fabric.category === 'outerwear' && hasInnerLayer),
   }));
   for (const { texture, front } of upperGarments) await drawPanels(canvas, texture, front);
-  // Forearms and sleeves go over every front, because an arm can cross the body.
-  await drawForearms(canvas, erased);
+  // Arms and sleeves go over every front, because an arm can cross the body.
+  await drawVisibleArms(canvas, erased);
   await restorePhoto(canvas, body.armSkin);
   for (const { texture, sleeves } of upperGarments) await drawPanels(canvas, texture, sleeves);
 

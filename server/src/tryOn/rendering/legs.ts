@@ -36,10 +36,10 @@ export function getBareLegRadius({ height, crotch, ankle }: Levels, y: number): 
 function measureLeg(trunk: Mask, levels: Levels, side: Side, y: number): Span | undefined {
   const bareRadius = getBareLegRadius(levels, y);
   const maxWidth = 2 * (bareRadius + MAX_LOOSENESS * levels.height);
-  const [first, second] = findRuns(trunk, y).filter((run) => getWidth(run) > bareRadius);
+  const [first, second] = findRuns(trunk, y).filter((run) => getWidth(run) > bareRadius / 2);
   if (!first || y >= trunk.height) return undefined;
   if (second && getWidth(first) <= maxWidth) return (first.left - second.left) * side > 0 ? first : second;
-  if (getWidth(first) > 2 * maxWidth) return undefined;
+  if (getWidth(first) > 1.6 * maxWidth) return undefined;
   // The legs touch or cross, so each takes its side of the run.
   const radius = Math.max(getWidth(first) / 4, Math.min(bareRadius, getWidth(first) / 2));
   return createSpan(getCenter(first) + side * (getWidth(first) / 2 - radius), radius);
@@ -67,7 +67,7 @@ function fitBones(rows: Row[], levels: Levels, hipX: number): (y: number) => num
   const lowestRow = rows.at(-1);
   const ankleX = findJoint(rows, ankle, height) ?? (lowestRow ? getCenter(lowestRow.span) : hipX);
   const straightX = interpolate(hipX, ankleX, (knee - crotch) / (ankle - crotch));
-  const maxBend = 0.035 * height;
+  const maxBend = 0.05 * height;
   const kneeX = clamp(findJoint(rows, knee, height) ?? straightX, straightX - maxBend, straightX + maxBend);
   return (y) =>
     y < knee

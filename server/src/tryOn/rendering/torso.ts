@@ -82,10 +82,11 @@ export function estimateTorso(silhouette: Mask, trunk: Mask, levels: Levels, bou
 
   const hipRows = sampleRange(hip, crotch + 0.04 * height, 7).filter((y) => measureExtent(trunk, y) > 0);
   const measuredHips = findMedianSpan(hipRows.map((y) => findExtent(trunk, y))) ?? shoulders;
-  // A coat or a full skirt is wider than the hips inside it, which the shoulders then bound.
+  // Anything wider than the shoulders is a coat or a full skirt, not the hips inside it.
+  const hipRadius = getWidth(measuredHips) / 2;
   const hips = createSpan(
     getCenter(measuredHips),
-    clamp(getWidth(measuredHips) / 2, 0.08 * height, 0.94 * shoulderRadius),
+    Math.max(0.08 * height, hipRadius < shoulderRadius ? hipRadius : 0.85 * shoulderRadius),
   );
   const chest = createSpan(getCenter(shoulders), 0.8 * shoulderRadius);
 
