@@ -18,8 +18,8 @@ export type DevServer = {
   getSignInLink(email: string): Promise<string>;
   /** Requests a sign-in email through the API and returns its link. */
   requestSignInLink(email: string): Promise<string>;
-  /** Sets the forecast for every user; `null` is an outage. */
-  setWeather(forecast: object[] | null): Promise<void>;
+  /** Sets the forecast for `city`, or else for everywhere; `null` is an outage. It outlives the test. */
+  setWeather(forecast: object[] | null, city?: string): Promise<void>;
 };
 
 export function createUniqueEmail(): string {
@@ -69,8 +69,8 @@ export function connectDevServer(page: Page, url: string): DevServer {
       return server.getSignInLink(email);
     },
 
-    async setWeather(forecast) {
-      await sendRequest('PUT', '/dev/weather', forecast);
+    async setWeather(forecast, city) {
+      await sendRequest('PUT', `/dev/weather?${new URLSearchParams(city ? { city } : {})}`, forecast);
     },
   };
   return server;

@@ -47,7 +47,7 @@ function DeleteAction({ onExport }: Pick<Props, 'onExport'>): ReactElement {
   function handleDelete(): void {
     setIsDeleting(true);
     deleteAccount().catch((error: unknown) => {
-      setErrorMessage(`Your account wasn’t deleted. ${getErrorMessage(error)}`);
+      setErrorMessage(`We couldn’t confirm the deletion. ${getErrorMessage(error)}`);
       setIsDeleting(false);
     });
   }
