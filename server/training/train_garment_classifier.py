@@ -94,7 +94,7 @@ def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("data_directory", type=Path)
     parser.add_argument("checkpoint_path", type=Path)
-    parser.add_argument("--epochs", type=int, default=100)
+    parser.add_argument("--epochs", type=int, default=80)
     arguments = parser.parse_args()
     torch.manual_seed(0)
     network = train_network(arguments.data_directory, arguments.checkpoint_path, arguments.epochs)

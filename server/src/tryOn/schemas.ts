@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.ts';
 import { idSchema, mediaKeySchema, timestampSchema } from '../openapi/commonSchemas.ts';
+import type { EntityRecord } from '../sync/recordSchemas.ts';
 
 export const tryOnRequestSchema = z.object({
   id: idSchema,
@@ -18,3 +19,4 @@ export const tryOnQuotaSchema = z
 
 export type TryOnRequest = z.infer<typeof tryOnRequestSchema>;
 export type TryOnQuota = z.infer<typeof tryOnQuotaSchema>;
+export type TryOnJob = EntityRecord<'tryOnJob'>;
