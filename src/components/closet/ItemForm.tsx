@@ -6,11 +6,12 @@ import { useClosets } from '../../stores/recordHooks';
 import type { Category } from '../../types/records';
 import { CATEGORIES, GARMENT_TYPES_BY_CATEGORY } from '../../types/vocabulary';
 import { Chip } from '../common/Chip';
-import { ChoiceChips, COLOR_CHOICES, OCCASION_CHOICES, SEASON_CHOICES } from '../common/ChoiceChips';
+import { ChoiceChips, OCCASION_CHOICES, SEASON_CHOICES } from '../common/ChoiceChips';
 import { CurrencySheet } from '../common/CurrencySheet';
 import { DateField } from '../common/DateField';
 import { Field } from '../common/Field';
 import { TextField } from '../common/TextField';
+import { ColorPicker } from './ColorPicker';
 import { LabelChips } from './LabelChips';
 import type { ItemEditor } from './useItemEditor';
 
@@ -45,13 +46,7 @@ export function ItemForm({ editor: { draft, priceError, updateDraft } }: Props):
           }
         />
       </Field>
-      <Field label="Colors">
-        <ChoiceChips
-          choices={COLOR_CHOICES}
-          selectedValues={draft.colors}
-          onToggle={(color) => updateDraft({ colors: toggleValue(draft.colors, color) })}
-        />
-      </Field>
+      <ColorPicker selectedColors={draft.colors} onChange={(colors) => updateDraft({ colors })} />
       <Field label="Seasons">
         <ChoiceChips
           choices={SEASON_CHOICES}

@@ -16,7 +16,7 @@ export function Field({ label, hint, errorMessage, children }: Props): ReactElem
             {label}
           </AppText>
           {hint !== undefined && (
-            <AppText variant="caption" color="textSecondary">
+            <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.hint}>
               {hint}
             </AppText>
           )}
@@ -48,5 +48,6 @@ export const fieldStyles = StyleSheet.create({
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  labelRow: { flexDirection: 'row', justifyContent: 'space-between' },
+  labelRow: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.md },
+  hint: { flexShrink: 1 },
 });

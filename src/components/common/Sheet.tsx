@@ -101,5 +101,5 @@ const styles = StyleSheet.create({
   },
   handle: { width: 40, backgroundColor: colors.borderStrong },
   content: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
-  header: { gap: spacing.xs, paddingVertical: spacing.xs },
+  header: { gap: spacing.xs, paddingTop: spacing.xs, paddingBottom: spacing.sm },
 });

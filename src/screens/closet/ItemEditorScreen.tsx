@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { ItemForm } from '../../components/closet/ItemForm';
 import { useItemEditor } from '../../components/closet/useItemEditor';
 import { BottomBar } from '../../components/common/BottomBar';
@@ -17,7 +18,6 @@ import { LIMITS } from '../../domain/limits';
 import { getItemName } from '../../domain/vocabulary';
 import { playSuccessHaptic } from '../../services/haptics';
 import { useRecord } from '../../stores/recordHooks';
-import { useToast } from '../../stores/useToast';
 import { layoutStyles } from '../../styles/layoutStyles';
 import { spacing } from '../../styles/metrics';
 import type { StackScreenProps } from '../../types/navigation';
@@ -30,15 +30,15 @@ export function ItemEditorScreen({ route }: StackScreenProps<'ItemEditor'>): Rea
 
 function ItemEditorContent({ item }: { item: Item }): ReactElement {
   const navigation = useNavigation();
-  const { showToast } = useToast();
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const editor = useItemEditor(item);
   const { discardSheet, allowLeaving } = useDiscardGuard(editor.hasChanges);
   const [isRepairingPhoto, setIsRepairingPhoto] = useState(false);
   const isInReview = item.status === 'review';
 
   function saveItem(): void {
-    // The price field may be scrolled out of view.
-    if (!editor.saveDraft()) return showToast({ message: 'Check the price before saving' });
+    // The price, the only field that can be invalid, is near the end of the form.
+    if (!editor.saveDraft()) return scrollViewRef.current?.scrollToEnd();
     playSuccessHaptic();
     allowLeaving();
     navigation.goBack();
@@ -47,7 +47,7 @@ function ItemEditorContent({ item }: { item: Item }): ReactElement {
   return (
     <Screen>
       <StackHeader title={isInReview ? 'Review item' : 'Edit item'} backAction="close" />
-      <ScreenScrollView>
+      <ScreenScrollView ref={scrollViewRef}>
         <View style={styles.summary}>
           <ItemImage item={item} style={styles.image} />
           <View style={layoutStyles.fill}>
