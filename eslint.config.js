@@ -20,6 +20,8 @@ module.exports = defineConfig([
     files: ['**/*.{ts,tsx}'],
     rules: { '@typescript-eslint/no-explicit-any': 'error', '@typescript-eslint/no-unused-vars': 'error' },
   },
+  // fast-check documents its default export as the way to import it.
+  { files: ['**/*.{test,spec}.{ts,tsx}', 'e2e/**'], rules: { 'import/no-named-as-default-member': 'off' } },
   {
     files: ['index.ts', 'src/**/*.{ts,tsx}'],
     ignores: ['**/*.test.{ts,tsx}'],
