@@ -9,6 +9,7 @@ import { createSmtpMailer, type Mailer } from './mail/mailer.ts';
 import { createDiskMediaStorage } from './media/diskMediaStorage.ts';
 import type { MediaStorage } from './media/mediaStorage.ts';
 import { createS3MediaStorage } from './media/s3MediaStorage.ts';
+import { createPushSender, type PushSender } from './notifications/pushSender.ts';
 import { createBuiltInStylist } from './stylist/builtInStylist.ts';
 import type { Stylist } from './stylist/stylist.ts';
 import type { TryOnRenderer } from './tryOn/tryOnRenderer.ts';
@@ -24,6 +25,7 @@ export type AppDependencies = {
   mediaStorage: MediaStorage;
   weatherProvider: WeatherProvider;
   stylist: Stylist;
+  pushSender: PushSender;
 };
 
 /** Only the worker process loads these. */
@@ -46,5 +48,6 @@ export function createAppDependencies(
     mediaStorage: media.type === 's3' ? createS3MediaStorage(media) : createDiskMediaStorage(media.directory),
     weatherProvider: createHttpWeatherProvider(config.weatherUrl),
     stylist: createBuiltInStylist(),
+    pushSender: createPushSender(config.pushGatewayUrl, logger),
   };
 }

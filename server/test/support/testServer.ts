@@ -9,6 +9,7 @@ import { onTestFinished } from 'vitest';
 import { createFakeClock, type FakeClock } from '../../dev/fakes/fakeClock.ts';
 import { createFakeImageModels } from '../../dev/fakes/fakeImageModels.ts';
 import { createFakeMailer, type FakeMailer } from '../../dev/fakes/fakeMailer.ts';
+import { createFakePushSender } from '../../dev/fakes/fakePushSender.ts';
 import { createFakeStylist } from '../../dev/fakes/fakeStylist.ts';
 import { createFakeWeatherProvider } from '../../dev/fakes/fakeWeatherProvider.ts';
 import { createApp } from '../../src/app.ts';
@@ -114,6 +115,7 @@ export async function createTestServer(
     mailer,
     weatherProvider: createFakeWeatherProvider(),
     stylist: createFakeStylist(),
+    pushSender: createFakePushSender(),
     ...overrides,
   };
   const { pool } = dependencies;
