@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
 import { App } from './src/App';
 import { createCrashReporter } from './src/services/device/crashReporter';
@@ -14,5 +15,8 @@ const apiBaseUrl = process.env.EXPO_PUBLIC_API_BASE_URL;
 if (!apiBaseUrl) {
   throw new Error('EXPO_PUBLIC_API_BASE_URL was not set at build time; expected the address of the server');
 }
+
+// The app hides the splash screen once it has restored the session.
+void preventAutoHideAsync();
 
 registerRootComponent(() => createElement(App, { services, apiBaseUrl }));

@@ -64,6 +64,7 @@ export async function createBrowserPhotoFiles(): Promise<PhotoFiles> {
     getUri,
     deleteFile,
     hasFile: (path) => urisByPath.has(path),
+    clearCache: async () => {},
 
     async preparePhoto(sourceUri, directory, edit) {
       const source = await readBlob(sourceUri);

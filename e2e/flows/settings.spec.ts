@@ -15,7 +15,10 @@ function countStoredData(page: Page): Promise<number> {
   });
 }
 
-test('turning off weekly outfit push reaches the server and leaves its email on', async ({ page, device }) => {
+test('turning off weekly outfit push reaches the server and leaves its email on', async ({
+  page,
+  device,
+}) => {
   const account = await device.signIn();
   await openSettingsRow(page, 'Notifications');
 
@@ -32,7 +35,10 @@ test('a finished try-on sends a push whose tap opens the result', async ({ page,
   const itemIds = [await account.createItem()];
   const personImageKey = await account.uploadPhoto(readPhoto('full-body'), 'person');
   await account.saveRecord('personPhoto', { imageKey: personImageKey });
-  await Promise.all([page.waitForResponse((response) => response.status() === 204 && response.request().method() === 'PUT'), device.signIn(account)]);
+  await Promise.all([
+    page.waitForResponse((response) => response.status() === 204 && response.request().method() === 'PUT'),
+    device.signIn(account),
+  ]);
 
   await account.apiClient.POST('/tryon', { body: { id: randomUUID(), personImageKey, itemIds } });
   const findPush = async () => (await server.getPushes()).find((push) => push.token === device.pushToken);
@@ -52,7 +58,12 @@ test('export hands a ZIP to the share sheet', async ({ page, device }) => {
   await expect.poll(() => device.events).toMatchObject([{ type: 'shareFile', dataUrl: zipDataUrl }]);
 });
 
-test('deleting the account signs out and erases every device', async ({ page, server, device, secondDevice }) => {
+test('deleting the account signs out and erases every device', async ({
+  page,
+  server,
+  device,
+  secondDevice,
+}) => {
   const account = await server.createAccount();
   await account.createItem();
   await device.signIn(account);

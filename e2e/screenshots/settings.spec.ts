@@ -49,7 +49,9 @@ test('export', async ({ page, device }) => {
 });
 
 test('offline, with the longest text', async ({ page, server, device }) => {
-  const account = await server.createAccount(`${'alexandria.montgomery.'.repeat(2)}wardrobe@mail.example.com`);
+  const account = await server.createAccount(
+    `${'alexandria.montgomery.'.repeat(2)}wardrobe@mail.example.com`,
+  );
   const city = 'Llanfairpwllgwyngyllgogerychwyrndrobwllllantysiliogogogoch, Isle of Anglesey';
   await account.saveRecord('user', { locationMode: 'city', city, units: 'F' }, account.user.id);
   await device.signIn(account);

@@ -12,6 +12,12 @@ import { SettingsGroup } from './SettingsGroup';
 
 type Props = { isOpen: boolean; onExport: () => void; onClose: () => void };
 
+function describeWardrobe(itemCount: number, outfitCount: number): string {
+  if (itemCount === 0) return 'Your wardrobe';
+  const items = formatCount(itemCount, 'item');
+  return outfitCount === 0 ? items : `${items} and ${formatCount(outfitCount, 'outfit')}`;
+}
+
 export function DeleteAccountSheet({ isOpen, onExport, onClose }: Props): ReactElement {
   const itemCount = useRecordMap('item').size;
   const outfitCount = useRecordMap('outfit').size;
@@ -22,7 +28,7 @@ export function DeleteAccountSheet({ isOpen, onExport, onClose }: Props): ReactE
         <InfoRow
           icon="trash-can-outline"
           tone="danger"
-          title={`${formatCount(itemCount, 'item')} and ${formatCount(outfitCount, 'outfit')}`}
+          title={describeWardrobe(itemCount, outfitCount)}
           description="Erased with all your photos, wear history and stylist chats."
         />
         <InfoRow

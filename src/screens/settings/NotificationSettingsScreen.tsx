@@ -24,7 +24,7 @@ export function NotificationSettingsScreen(): ReactElement {
         {permissionStatus === 'undetermined' && prefs.some((pref) => pref.push) && (
           <Banner
             icon="bell-ring-outline"
-            message="Push needs your permission on this phone."
+            message="Push needs your permission"
             actionLabel="Allow"
             onPress={notificationStore.requestPermission}
           />

@@ -123,7 +123,7 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): Re
         title={unsentWork ? 'Sign out before syncing?' : 'Sign out?'}
         description={
           unsentWork
-            ? `You’ll lose ${unsentWork} that only this phone has. Stay signed in and Hemline syncs as soon as it can.`
+            ? `You’ll lose ${unsentWork} that only this phone has. Stay signed in to sync first.`
             : 'Everything is synced now, so nothing will be lost.'
         }
         confirmLabel={unsentWork ? 'Sign out anyway' : 'Sign out'}

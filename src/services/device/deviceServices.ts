@@ -71,6 +71,8 @@ export type PhotoFiles = {
   deleteFile(path: string): Promise<void>;
   /** Deletes recursively; does nothing if the directory is missing. */
   deleteDirectory(directory: string): Promise<void>;
+  /** Empties the cache directory, where the picker leaves its copy of every picked photo. */
+  clearCache(): Promise<void>;
 };
 
 export type Gallery = {

@@ -102,3 +102,12 @@ it('deletes a directory recursively', async () => {
 it('ignores the deletion of a missing file', async () => {
   await expect(photoFiles.deleteFile('missing.jpeg')).resolves.toBeUndefined();
 });
+
+it('clears the picker’s copies and keeps stored photos', async () => {
+  const pickedFile = writeFile(new File(Paths.cache, 'ImagePicker/a.heic'), 'a');
+  const storedFile = writeFile(new File(Paths.document, 'user/a.jpeg'), 'a');
+
+  await photoFiles.clearCache();
+
+  expect([pickedFile.exists, storedFile.exists]).toEqual([false, true]);
+});

@@ -77,4 +77,6 @@ export const photoFiles: PhotoFiles = {
   deleteFile: async (path) => deleteIfPresent(getFile(path)),
 
   deleteDirectory: async (directory) => deleteIfPresent(new Directory(Paths.document, directory)),
+
+  clearCache: async () => Paths.cache.list().forEach(deleteIfPresent),
 };
