@@ -1,8 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../../../test/interactions';
 import { createItem } from '../../../test/recordFactories';
 import { renderApp, type TestApp } from '../../../test/renderApp';
-
-const pressButton = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
 
 async function openAddSheet(): Promise<TestApp> {
   const app = await renderApp({ records: { item: [createItem()] } });

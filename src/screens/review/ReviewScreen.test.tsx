@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createErrorResponse } from '../../../test/createFakeApi';
+import { pressButton, pressCheckbox } from '../../../test/interactions';
 import { createItem } from '../../../test/recordFactories';
 import { renderApp, type TestApp } from '../../../test/renderApp';
 import type { Item } from '../../types/records';
@@ -15,7 +16,6 @@ const failedItem = createItem({
 const processingItem = createItem({ status: 'processing', isProcessing: true, cutoutImageKey: null });
 
 const renderReview = (items: Item[]) => renderApp({ records: { item: items }, route: { name: 'Review' } });
-const pressButton = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
 
 async function getServerItems(app: TestApp): Promise<Item[]> {
   await app.syncNow();
@@ -68,10 +68,10 @@ it('brings a discarded card back on Undo', async () => {
 it('sets a season on the selected cards', async () => {
   const app = await renderReview([shirt, jeans]);
   await pressButton('Select items');
-  fireEvent.press(screen.getByRole('checkbox', { name: 'Blue jeans' }));
+  await pressCheckbox('Blue jeans');
 
   await pressButton('Edit selected');
-  fireEvent.press(screen.getByRole('checkbox', { name: 'Winter' }));
+  await pressCheckbox('Winter');
   await pressButton('Apply');
 
   expect(await getServerItems(app)).toMatchObject([{ seasons: [] }, { seasons: ['winter'] }]);

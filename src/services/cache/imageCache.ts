@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ApiClient, ImageSize } from '../api/apiClient';
+import { getBackoffDelayMs } from '../api/backoff';
 import type { PhotoFiles } from '../device/deviceServices';
 import type { RecordTable } from '../sync/recordTables';
 import type { SyncState } from '../sync/syncEngine';
@@ -7,7 +8,6 @@ import type { DeviceStatus } from '../sync/syncScheduler';
 
 const MAX_CONCURRENT_DOWNLOADS = 3;
 const DOWNLOAD_TIMEOUT_MS = 60_000;
-const RETRY_DELAY_MS = 60_000;
 
 type ImageReference = { key: string; size: ImageSize };
 
@@ -49,7 +49,8 @@ export function startImageCache(options: ImageCacheOptions): ImageCache {
   const store: ImageCache['store'] = createStore(() => ({ paths: undefined }));
   const activeDownloads = new Map<string, Promise<void>>();
   let backlog: ImageReference[] = [];
-  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let consecutiveFailureCount = 0;
+  let backoffTimer: ReturnType<typeof setTimeout> | undefined;
 
   // Decoders read the format from the content. The extension makes `preparePhoto` keep an original's alpha.
   const getPath: ImageCache['getPath'] = (key, size) => `${directory}/${key}.${size}.webp`;
@@ -78,25 +79,37 @@ export function startImageCache(options: ImageCacheOptions): ImageCache {
   function downloadImage(image: ImageReference): Promise<void> {
     const path = getPath(image.key, image.size);
     const download =
-      activeDownloads.get(path) ??
-      fetchImage(image, path).finally(() => {
-        activeDownloads.delete(path);
-        startDownloads();
-      });
+      activeDownloads.get(path) ?? fetchImage(image, path).finally(() => activeDownloads.delete(path));
     activeDownloads.set(path, download);
     return download;
   }
 
-  function scheduleRetry(): void {
-    if (!signal.aborted) retryTimer ??= setTimeout(reconcileFiles, RETRY_DELAY_MS);
+  /** A failed image goes to the end of the backlog, so that it does not hold up the others. */
+  async function downloadBacklogImage(image: ImageReference): Promise<void> {
+    try {
+      await downloadImage(image);
+      consecutiveFailureCount = 0;
+      startDownloads();
+    } catch {
+      backlog.push(image);
+      if (!signal.aborted)
+        backoffTimer ??= setTimeout(endBackoff, getBackoffDelayMs(++consecutiveFailureCount));
+    }
   }
 
   function startDownloads(): void {
-    while (activeDownloads.size < MAX_CONCURRENT_DOWNLOADS && deviceStatusStore.getState().isOnline) {
+    if (signal.aborted || backoffTimer !== undefined || !deviceStatusStore.getState().isOnline) return;
+    while (activeDownloads.size < MAX_CONCURRENT_DOWNLOADS) {
       const image = backlog.shift();
-      if (!image || signal.aborted) return;
-      if (!hasPath(getPath(image.key, image.size))) downloadImage(image).catch(scheduleRetry);
+      if (!image) return;
+      if (!hasPath(getPath(image.key, image.size))) void downloadBacklogImage(image);
     }
+  }
+
+  function endBackoff(): void {
+    clearTimeout(backoffTimer);
+    backoffTimer = undefined;
+    startDownloads();
   }
 
   function pruneFiles(paths: ReadonlySet<string>, items: RecordTable<'item'>): void {
@@ -110,8 +123,6 @@ export function startImageCache(options: ImageCacheOptions): ImageCache {
   }
 
   function reconcileFiles(): void {
-    clearTimeout(retryTimer);
-    retryTimer = undefined;
     const { paths } = store.getState();
     const { serverRecords, hasSynced } = recordStore.getState();
     if (!paths || !hasSynced || signal.aborted) return;
@@ -124,11 +135,9 @@ export function startImageCache(options: ImageCacheOptions): ImageCache {
     const hasItemChanges = state.serverRecords.item !== previousState.serverRecords.item;
     if (hasItemChanges || state.hasSynced !== previousState.hasSynced) reconcileFiles();
   });
-  const unsubscribeFromDevice = deviceStatusStore.subscribe(({ isOnline }, previousStatus) => {
-    if (isOnline && !previousStatus.isOnline) reconcileFiles();
-  });
+  const unsubscribeFromDevice = deviceStatusStore.subscribe(endBackoff);
   signal.addEventListener('abort', () => {
-    clearTimeout(retryTimer);
+    clearTimeout(backoffTimer);
     unsubscribeFromRecords();
     unsubscribeFromDevice();
   });
@@ -149,7 +158,7 @@ export function startImageCache(options: ImageCacheOptions): ImageCache {
     getPath,
     getLocalUri: async (key) => {
       const path = getPath(key, 'full');
-      if (!hasPath(path)) await downloadImage({ key, size: 'full' });
+      if (!hasPath(path)) await downloadImage({ key, size: 'full' }).finally(startDownloads);
       return photoFiles.getUri(path);
     },
   };
