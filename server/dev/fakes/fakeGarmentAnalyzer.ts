@@ -12,7 +12,7 @@ type FixedGarment = {
   confidence: number;
 };
 
-const MAX_BLANK_PHOTO_DEVIATION = 2;
+const MAX_BLANK_PHOTO_DEVIATION = 8;
 
 function createSvg(width: number, height: number, fill: string, path: string): string {
   return `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}"><path fill="${fill}" d="${path}"/></svg>`;

@@ -24,12 +24,14 @@ function acceptTryOns(api: FakeApi): void {
   });
 }
 
-function openTryOn(records: RecordLists = {}, itemIds = [shirt.id]): Promise<TestApp> {
-  return renderApp({
+async function openTryOn(records: RecordLists = {}, itemIds = [shirt.id]): Promise<TestApp> {
+  const app = await renderApp({
     records: { item: [shirt], personPhoto: [photo], ...records },
     route: { name: 'TryOn', params: { itemIds } },
     arrange: ({ api }) => acceptTryOns(api),
   });
+  await screen.findByText(/left today/);
+  return app;
 }
 
 async function pressButton(name: string | RegExp): Promise<void> {
