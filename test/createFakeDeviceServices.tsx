@@ -41,6 +41,7 @@ function createFakePhotoFiles(api: FakeApi, filePaths: Set<string>): PhotoFiles 
       if (!api.isReachable) throw new Error('Network request failed');
       filePaths.add(path);
     }),
+    clearCache: jest.fn(async () => {}),
     listFiles: jest.fn(async (directory) => listFiles(directory)),
     deleteFile: jest.fn(async (path) => void filePaths.delete(path)),
     deleteDirectory: jest.fn(async (directory) =>

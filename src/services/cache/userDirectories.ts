@@ -19,6 +19,10 @@ export async function eraseUserFiles(
   { keepsUnsentWork }: { keepsUnsentWork: boolean },
 ): Promise<void> {
   const { images, temporary } = getUserDirectories(userId);
-  const directories = keepsUnsentWork ? [images, temporary] : [userId];
-  await Promise.all(directories.map((directory) => photoFiles.deleteDirectory(directory)));
+  // The cache directory holds the picker's copies, which a photo that is not yet resized still needs.
+  await Promise.all(
+    keepsUnsentWork
+      ? [photoFiles.deleteDirectory(images), photoFiles.deleteDirectory(temporary)]
+      : [photoFiles.deleteDirectory(userId), photoFiles.clearCache()],
+  );
 }
