@@ -5,9 +5,10 @@ import { getOutlook } from './conversation/outlook.ts';
 import { createCriteria, planOutfit } from './conversation/planOutfit.ts';
 import { rankAdditions } from './engine/finishOutfit.ts';
 import { answerInventory, answerTrends } from './handlers/closetSummary.ts';
-import { answerExplanation, answerFollowUp } from './handlers/followUp.ts';
+import { answerEarlierOutfit, answerExplanation, answerFollowUp } from './handlers/followUp.ts';
 import { answerWeather, SMALL_TALK_TEXTS, UNSUPPORTED_TEXTS } from './handlers/general.ts';
 import {
+  answerChoice,
   answerColorAdvice,
   answerCompatibility,
   answerPairing,
@@ -52,6 +53,10 @@ function answerIntent(intent: Intent, conversation: Conversation): StylistReply 
       return answerFollowUp(intent, conversation);
     case 'explanation':
       return answerExplanation(conversation);
+    case 'earlierOutfit':
+      return answerEarlierOutfit(intent, conversation);
+    case 'choice':
+      return answerChoice(intent, conversation);
     case 'pairing':
       return answerPairing(intent, conversation);
     case 'compatibility':

@@ -29,6 +29,7 @@ function formatIntent(intent: Intent): string {
     'reference' in intent && intent.reference && formatReference(intent.reference),
     day && day.offset !== 0 && `day ${day.offset}`,
     event?.label,
+    details?.hasUnknownPlans && 'unknown plans',
     weather?.temperatureRange && `${[...new Set(weather.temperatureRange.map(Math.round))].join(' to ')} °C`,
     weather?.precipitation,
     weather?.season,

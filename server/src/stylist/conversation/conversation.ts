@@ -3,7 +3,13 @@ import type { Intent } from '../intent/intent.ts';
 import { createClosetIndex, type ClosetIndex, type ItemReference } from '../intent/itemReferences.ts';
 import { parseIntent } from '../intent/parseIntent.ts';
 import type { StylistContext } from '../stylist.ts';
-import { createRequest, DEFAULT_REQUEST, refineRequest, type OutfitRequest } from './outfitRequest.ts';
+import {
+  createRequest,
+  DEFAULT_REQUEST,
+  narrowReference,
+  refineRequest,
+  type OutfitRequest,
+} from './outfitRequest.ts';
 import { planOutfit, type Wardrobe } from './planOutfit.ts';
 
 export type Conversation = Wardrobe & {
@@ -28,15 +34,14 @@ function getNextRequest(conversation: Conversation, intent: Intent, outfit: Garm
   if (intent.type === 'followUp') {
     return refineRequest(conversation.request, intent.details, getCurrentOutfit(conversation));
   }
+  if (intent.type === 'earlierOutfit')
+    return { ...conversation.request, adjustments: [], included: [], excludedIds: new Set() };
   if (!('details' in intent)) return outfit.length > 0 ? DEFAULT_REQUEST : conversation.request;
 
   const request = createRequest(intent.details);
   if (intent.type === 'outfit') return request;
   // The reply settled which of several "black pants" the user meant, or advised against them.
-  const included = request.included.map((reference) => ({
-    ...reference,
-    matches: reference.matches.filter((garment) => outfit.includes(garment)),
-  }));
+  const included = request.included.map((reference) => narrowReference(reference, outfit));
   return { ...request, included };
 }
 

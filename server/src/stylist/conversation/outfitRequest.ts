@@ -41,6 +41,11 @@ function isReplacedBy(reference: ItemReference, newReference: ItemReference): bo
   return reference.term === null && newReference.term === null ? true : isSameSlot(garment, newGarment);
 }
 
+/** Limits `reference` to the garments that are in `outfit`. */
+export function narrowReference(reference: ItemReference, outfit: Garment[]): ItemReference {
+  return { ...reference, matches: reference.looseMatches.filter((garment) => outfit.includes(garment)) };
+}
+
 export function refineRequest(
   request: OutfitRequest,
   details: OutfitDetails,
@@ -63,7 +68,9 @@ export function refineRequest(
       ...request.included.filter(
         (reference) => !details.included.some((other) => isReplacedBy(reference, other)),
       ),
-      ...details.included,
+      ...details.included.map((reference) =>
+        details.replacesRest ? narrowReference(reference, currentOutfit) : reference,
+      ),
     ],
     excludedIds: new Set([
       ...[...request.excludedIds].filter((id) => !newlyIncluded.has(id)),

@@ -165,7 +165,7 @@ export function answerFollowUp({ details }: IntentOf<'followUp'>, conversation: 
     );
   }
 
-  if (details.included.length > 0 || details.excluded.length > 0) {
+  if (!details.replacesRest && (details.included.length > 0 || details.excluded.length > 0)) {
     const plan = planOutfit(request, conversation, {
       scoreOffsets: createKeepOffsets(KEEP_SCORE.itemChange),
     });
@@ -181,6 +181,17 @@ export function answerFollowUp({ details }: IntentOf<'followUp'>, conversation: 
     : createTextReply(
         'That’s every outfit I can make for this from your closet. Ask what to buy, and I’ll show you what would add the most.',
       );
+}
+
+export function answerEarlierOutfit(
+  { position }: IntentOf<'earlierOutfit'>,
+  conversation: Conversation,
+): StylistReply {
+  const { outfits } = conversation;
+  const earlierOutfit = outfits.length > 1 ? outfits.at(position === 'first' ? 0 : -2) : undefined;
+  const outfit = earlierOutfit ?? getCurrentOutfit({ ...conversation, outfits: [] });
+  if (outfit.length === 0) return createTextReply('I haven’t suggested an outfit yet today.');
+  return createOutfitReply(`Here it is again: ${describeBase(outfit)}.`, outfit);
 }
 
 export function answerExplanation(conversation: Conversation): StylistReply {

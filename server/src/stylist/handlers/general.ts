@@ -32,6 +32,7 @@ export const UNSUPPORTED_TEXTS: Record<Topic, string> = {
   packing:
     'I plan one outfit at a time, so I can’t write a full list. Tell me a day’s plans and weather, like “sightseeing on a hot day,” and I’ll start there.',
   care: 'That’s outside what I know. I can help with what to wear, what goes together and what to buy.',
+  someoneElse: 'I only know the clothes in your closet, so I can only dress you.',
   editing:
     'I can’t change your closet from here. Add pieces in the Closet tab, and open one to edit, archive or delete it.',
 };

@@ -130,6 +130,21 @@ export function answerSuitability(
   return presentOutfit({ ...plan, requestedGarments: [] }, conversation, verdict);
 }
 
+export function answerChoice({ details }: IntentOf<'choice'>, conversation: Conversation): StylistReply {
+  const [firstOption] = details.included;
+  const matches = details.included.flatMap((reference) => reference.matches);
+  if (firstOption === undefined || matches.length === 0)
+    return answerPairing({ type: 'pairing', details }, conversation);
+
+  const plan = planOutfit(
+    createRequest({ ...details, included: [{ ...firstOption, matches }] }),
+    conversation,
+  );
+  const verdict = `I’d go with ${formatGarments(plan.requestedGarments)}.`;
+  const hasVerdict = plan.requestedGarments.length > 0 && plan.unseasonableGarment === undefined;
+  return presentOutfit({ ...plan, requestedGarments: [] }, conversation, hasVerdict ? verdict : undefined);
+}
+
 export function answerColorAdvice(
   { colors: [color, otherColor] }: IntentOf<'colorAdvice'>,
   { garments }: Conversation,

@@ -20,6 +20,8 @@ import { formatGarments, joinSentences } from '../wording/phrases.ts';
 import { introduceOutlook } from '../wording/weatherPhrases.ts';
 
 const REPETITION_PENALTY = 1;
+const UNKNOWN_PLANS_TEXT =
+  'I don’t know the dress code for that, so tell me if it should be dressier or more casual.';
 
 export const EMPTY_CLOSET_REPLY = createTextReply(
   'This closet is empty so far. Add a top, a bottom and a pair of shoes in the Closet tab, and I’ll start putting outfits together.',
@@ -69,5 +71,6 @@ export function describeUnmatchedReference(
 export function answerOutfit({ details }: IntentOf<'outfit'>, conversation: Conversation): StylistReply {
   const scoreOffsets = createRepetitionOffsets(conversation.outfits, REPETITION_PENALTY);
   const plan = planOutfit(createRequest(details), conversation, { scoreOffsets });
-  return presentOutfit(plan, conversation, describeUnmatchedReference(details, conversation));
+  const caveat = details.hasUnknownPlans ? UNKNOWN_PLANS_TEXT : undefined;
+  return presentOutfit(plan, conversation, describeUnmatchedReference(details, conversation) ?? caveat);
 }

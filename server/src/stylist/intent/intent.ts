@@ -6,7 +6,7 @@ import type { Event } from './occasionKeywords.ts';
 export type Adjustment = 'warmer' | 'cooler' | 'dressier' | 'moreCasual' | 'moreColorful' | 'moreNeutral';
 
 /** Subjects that the stylist recognizes and cannot help with itself. */
-export type Topic = 'cost' | 'tryOn' | 'packing' | 'care' | 'editing';
+export type Topic = 'cost' | 'tryOn' | 'packing' | 'care' | 'editing' | 'someoneElse';
 
 export type ExcludedReference = ItemReference & {
   /** True for "not these shoes" and "different shoes", false for "no heels". */
@@ -18,6 +18,10 @@ export type OutfitDetails = {
   day?: Day;
   event?: Event;
   weather?: StatedWeather;
+  /** The user named plans that match no known event. */
+  hasUnknownPlans?: boolean;
+  /** The user wants to keep the included items and change all others. */
+  replacesRest?: boolean;
   adjustments: Adjustment[];
   included: ItemReference[];
   excluded: ExcludedReference[];
@@ -28,6 +32,8 @@ export type Intent =
   | { type: 'pairing'; details: OutfitDetails }
   | { type: 'compatibility'; details: OutfitDetails }
   | { type: 'suitability'; details: OutfitDetails }
+  | { type: 'choice'; details: OutfitDetails }
+  | { type: 'earlierOutfit'; position: 'first' | 'previous' }
   | { type: 'followUp'; details: OutfitDetails }
   | { type: 'colorAdvice'; colors: Color[] }
   | { type: 'explanation' }

@@ -32,8 +32,8 @@ export function hasKeyword(text: string, { pattern }: Keywords): boolean {
   return text.search(pattern) !== -1;
 }
 
-export function removeKeywords(text: string, { pattern }: Keywords): string {
-  return text.replace(pattern, '').replace(/ +/g, ' ').trim();
+export function replaceKeywords(text: string, { pattern }: Keywords, replacement: string): string {
+  return text.replace(pattern, replacement).replace(/ +/g, ' ').trim();
 }
 
 /** The value of the first row of `table` that has a phrase in `text`. */

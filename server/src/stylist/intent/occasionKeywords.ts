@@ -48,7 +48,7 @@ export const EVENTS = createKeywordTable<Event>([
   ],
   [
     `(for|to|at|of|from|and|about) work, ^work, work (outfit|look|clothes|wear|day|event|appropriate|tomorrow|today), workwear,
-     workday, office, meeting$, (a|team|zoom) meeting, meetings (all|today), business, professional, job, boss, teaching, networking`,
+     workday, office, meeting$, (a|team) meeting, zoom, video call, meetings (all|today), business, professional, job, boss, teaching, networking`,
     { label: 'work', occasion: 'work', formality: 2.9 },
   ],
   ['church, temple, mosque, synagogue', { label: 'a service', occasion: 'formal', formality: 3 }],
@@ -75,7 +75,7 @@ export const EVENTS = createKeywordTable<Event>([
     { label: 'class', occasion: 'casual', formality: 1.5 },
   ],
   [
-    `casual, errand, grocery, groceries, park, picnic, barbecue, bbq, walk, walking, lounging, lazy, at home, day off,
+    `casual, errand, grocery, groceries, park, playground, gardening, moving house, picnic, barbecue, bbq, walk, walking, lounging, lazy, at home, day off,
      everyday, chilling, hanging out, game`,
     { label: 'an easy day', occasion: 'casual', formality: 1.1 },
   ],

@@ -1,9 +1,9 @@
 import type { StylistContext } from '../stylist.ts';
 import { parseDay, parseStatedWeather } from './circumstances.ts';
 import type { Adjustment, OutfitDetails } from './intent.ts';
-import { ADJUSTMENTS, EXCLUSION_CUES, UNAVAILABLE } from './intentKeywords.ts';
+import { ADJUSTMENTS, EVERYTHING_ELSE, EXCLUSION_CUES, PLANS, UNAVAILABLE } from './intentKeywords.ts';
 import type { LocatedReference } from './itemReferences.ts';
-import { findKeywordValue, hasKeyword, removeKeywords } from './keywords.ts';
+import { findKeywordValue, hasKeyword, replaceKeywords } from './keywords.ts';
 import { EVENTS } from './occasionKeywords.ts';
 
 const LIST_CONTINUATION = /^(\/ ?)?(or|and|nor)( (the|my|a|an|any|those|these))?$|^$/;
@@ -34,7 +34,6 @@ function splitByPolarity(
     const followingText = words.slice(reference.endIndex, references[index + 1]?.startIndex).join(' ');
     // "No heels or boots" carries the exclusion on to the boots.
     if (!LIST_CONTINUATION.test(precedingText)) isExcluded = endsWithExclusionCue(precedingText);
-    // "Are my boots too casual?" is a question, not a refusal, and has its verb before the mention.
     if (isExcluded || hasKeyword(followingText, UNAVAILABLE)) {
       result.excluded.push({ ...reference, isSpecific: SPECIFIC_DETERMINER.test(precedingText) });
     } else {
@@ -56,13 +55,18 @@ export function parseDetails(
   let remainingText = text;
   for (const [keywords, adjustment] of ADJUSTMENTS) {
     if (hasKeyword(remainingText, keywords)) adjustments.push(adjustment);
-    remainingText = removeKeywords(remainingText, keywords);
+    remainingText = replaceKeywords(remainingText, keywords, '');
   }
 
+  const day = parseDay(remainingText, today);
+  const event = findKeywordValue(remainingText, EVENTS);
+  const weather = parseStatedWeather(remainingText, units);
   return {
-    day: parseDay(remainingText, today),
-    event: findKeywordValue(remainingText, EVENTS),
-    weather: parseStatedWeather(remainingText, units),
+    day,
+    event,
+    weather,
+    hasUnknownPlans: event === undefined && weather === undefined && hasKeyword(remainingText, PLANS),
+    replacesRest: hasKeyword(text, EVERYTHING_ELSE),
     adjustments,
     ...splitByPolarity(words, references),
   };

@@ -7,20 +7,24 @@ import {
   type ItemReference,
   type LocatedReference,
 } from './itemReferences.ts';
-import { findKeywordValue, hasKeyword } from './keywords.ts';
+import { findKeywordValue, hasKeyword, replaceKeywords } from './keywords.ts';
 import { splitIntoWords } from './normalizeText.ts';
 import { parseDetails } from './parseDetails.ts';
 import { correctSpelling } from './spelling.ts';
 import { KEYWORD_VOCABULARY } from './vocabulary.ts';
-
-/** "And tomorrow?" continues the conversation; a longer sentence that only has a day in it need not. */
-const MAX_ELLIPTICAL_WORD_COUNT = 3;
 
 export type ParserContext = Pick<StylistContext, 'today' | 'units'> & {
   closetIndex: ClosetIndex;
   /** What "it" and "them" stand for: the clothes that the previous message was about. */
   subject?: ItemReference;
 };
+
+function replaceIdioms(words: string[]): string[] {
+  return keywords.IDIOMS.reduce(
+    (text, [idiom, meaning]) => replaceKeywords(text, idiom, meaning),
+    words.join(' '),
+  ).split(' ');
+}
 
 /** Hides the words of item names, so that "date night dress" names no occasion and "rain jacket" no weather. */
 function maskReferences(words: string[], references: LocatedReference[]): string {
@@ -71,8 +75,11 @@ function parseItemQuestion(text: string, details: OutfitDetails): Intent | undef
   if (isOnlyColors && (isComparison || hasKeyword(text, keywords.COLOR_QUESTION))) {
     return { type: 'colorAdvice', colors: included.flatMap(({ colors }) => colors) };
   }
+  if (included.length > 1 && hasKeyword(text, keywords.CHOICE) && !isPairing)
+    return { type: 'choice', details };
   if (isComparison) return { type: 'compatibility', details };
-  if (hasKeyword(text, keywords.REPLACEMENT) || (excluded.length > 0 && !isPairing)) return undefined;
+  if (details.replacesRest || hasKeyword(text, keywords.REPLACEMENT) || (excluded.length > 0 && !isPairing))
+    return undefined;
   if (hasKeyword(text, keywords.SUITABILITY) && !isOnlyColors) {
     return { type: 'suitability', details: { ...details, adjustments: [] } };
   }
@@ -80,35 +87,32 @@ function parseItemQuestion(text: string, details: OutfitDetails): Intent | undef
 }
 
 function parseOutfitRequest(text: string, details: OutfitDetails): Intent | undefined {
-  const { day, event, weather, adjustments, included, excluded } = details;
-  const isRefinement = adjustments.length > 0 || included.length > 0 || excluded.length > 0;
+  const { day, event, weather, adjustments, included, excluded, hasUnknownPlans } = details;
+  const isRefinement = adjustments.length + included.length + excluded.length > 0;
   const isAlternative = hasKeyword(text, keywords.ALTERNATIVE);
-  const isOutfitRequest = hasKeyword(text, keywords.OUTFIT);
+  const isContinuation = hasKeyword(text, keywords.CONTINUATION);
+  const mentionsOutfit = hasKeyword(text, keywords.OUTFIT);
+  const mentionsComingDay = day !== undefined && day.offset >= 0;
 
-  if (hasKeyword(text, keywords.WEATHER_QUESTION) && !isOutfitRequest && !isRefinement)
+  if (hasKeyword(text, keywords.WEATHER_QUESTION) && !mentionsOutfit && !isRefinement) {
     return { type: 'weather', day };
-  if (
-    hasKeyword(text, keywords.NEW_REQUEST) &&
-    (event !== undefined || (isOutfitRequest && !isAlternative))
-  ) {
-    return { type: 'outfit', details };
   }
-  if (
-    isRefinement ||
-    isAlternative ||
-    (hasKeyword(text, keywords.CONTINUATION) && (day ?? event ?? weather))
-  ) {
-    return { type: 'followUp', details };
-  }
-  const isOnlyDay = day !== undefined && text.split(' ').length <= MAX_ELLIPTICAL_WORD_COUNT;
-  if (isOutfitRequest || event !== undefined) return { type: 'outfit', details };
-  return weather !== undefined || isOnlyDay ? { type: 'followUp', details } : undefined;
+  const startsOver =
+    event !== undefined || (hasKeyword(text, keywords.NEW_REQUEST) && mentionsOutfit && !isAlternative);
+  if (startsOver && !isContinuation) return { type: 'outfit', details };
+  if (isRefinement || isAlternative || startsOver) return { type: 'followUp', details };
+  if (isContinuation && (mentionsComingDay || weather !== undefined)) return { type: 'followUp', details };
+  if (mentionsOutfit || hasUnknownPlans) return { type: 'outfit', details };
+  if (weather !== undefined) return { type: 'followUp', details };
+  // "Sort me out for tomorrow" asks for an outfit, and "thanks, see you tomorrow" does not.
+  const isSmallTalk = findKeywordValue(text, keywords.SMALL_TALK) === 'thanks';
+  return mentionsComingDay && !isSmallTalk ? { type: 'outfit', details } : undefined;
 }
 
 export function parseIntent(question: string, context: ParserContext): Intent {
   const { closetIndex, subject } = context;
   const vocabularies = [KEYWORD_VOCABULARY, new Set(closetIndex.garmentsByNameWord.keys())];
-  const words = splitIntoWords(question).map((word) => correctSpelling(word, vocabularies));
+  const words = replaceIdioms(splitIntoWords(question).map((word) => correctSpelling(word, vocabularies)));
   const references = findItemReferences(words, closetIndex);
   const text = maskReferences(words, references);
 
@@ -120,6 +124,8 @@ export function parseIntent(question: string, context: ParserContext): Intent {
   if (hasKeyword(text, keywords.EXPLANATION)) {
     return { type: 'explanation' };
   }
+  const position = findKeywordValue(text, keywords.EARLIER_OUTFIT);
+  if (position !== undefined && references.length === 0) return { type: 'earlierOutfit', position };
   return (
     parseClosetQuestion(text, details, references[0] ?? details.included[0]) ??
     parseItemQuestion(text, details) ??
