@@ -33,7 +33,10 @@ const STYLE_SHEET = html`<style>
 
 export const EXPIRED_PAGE: Page = {
   title: 'Link expired · Hemline',
-  body: renderMessageCard('Link expired', 'This outfit is no longer shared. Ask the sender for a new link.'),
+  body: renderMessageCard(
+    'Link expired',
+    'This outfit is no longer shared. Ask whoever sent it to you for a new link.',
+  ),
 };
 
 /** "Top", or "Top × 2" for a category with two items. */
@@ -78,7 +81,7 @@ export function createOutfitPage(outfit: SharedOutfit, url: string): Page {
         <ul aria-label="Item categories">
           ${categoryLabels.map((label) => html`<li>${label}</li>`)}
         </ul>
-        <footer><p class="caption">Made with Hemline, the app for wearing more of what you own.</p></footer>
+        <footer><p class="caption">Made with Hemline. Wear more of what you own.</p></footer>
       </div>
     </article>`,
   };

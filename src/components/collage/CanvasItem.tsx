@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, type AccessibilityActionEvent } from 'react-native';
-import Animated, { useAnimatedStyle, useDerivedValue, type SharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { CANVAS_ASPECT_RATIO, changePlacement, type PlacementChange } from '../../domain/collage/canvas';
 import { getItemAspectRatio } from '../../domain/itemImage';
 import { getItemName } from '../../domain/vocabulary';
-import { colors } from '../../styles/colors';
 import type { CollagePlacement, Item } from '../../types/records';
 import { CollageItemImage } from './CollageItemImage';
+import { useShownPlacement } from './useShownPlacement';
 
 type Props = {
   item: Item;
@@ -31,8 +31,6 @@ const ACCESSIBILITY_ACTIONS: { name: string; label: string; change: PlacementCha
 
 /** The image is laid out once, with its longer side at this fraction of the canvas width, and then scaled. */
 const BASE_SIDE = 0.7;
-const OUTLINE_WIDTH = 2;
-const OUTLINE_RADIUS = 12;
 
 function describePosition({ x, y }: CollagePlacement): string {
   return `${Math.round(x * 100)}% across, ${Math.round(y * 100)}% down`;
@@ -51,10 +49,7 @@ export function CanvasItem({
   const baseWidth = BASE_SIDE * canvasWidth * Math.min(1, aspectRatio);
   const baseHeight = baseWidth / aspectRatio;
 
-  const shownPlacement = useDerivedValue(() => {
-    const draggedPlacement = livePlacement.get();
-    return draggedPlacement?.itemId === placement.itemId ? draggedPlacement : placement;
-  });
+  const shownPlacement = useShownPlacement(placement, livePlacement);
   const itemStyle = useAnimatedStyle(() => {
     const { x, y, width, rotation } = shownPlacement.get();
     return {
@@ -65,10 +60,6 @@ export function CanvasItem({
         { scale: (width * canvasWidth) / baseWidth },
       ],
     };
-  });
-  const outlineStyle = useAnimatedStyle(() => {
-    const scale = (shownPlacement.get().width * canvasWidth) / baseWidth;
-    return { borderWidth: OUTLINE_WIDTH / scale, borderRadius: OUTLINE_RADIUS / scale };
   });
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
@@ -92,12 +83,10 @@ export function CanvasItem({
       style={[styles.item, { width: baseWidth, height: baseHeight }, itemStyle]}
     >
       <CollageItemImage item={item} imageSize="full" />
-      {isSelected && <Animated.View style={[styles.outline, outlineStyle]} />}
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
   item: { position: 'absolute', left: 0, top: 0 },
-  outline: { position: 'absolute', inset: -6, borderColor: colors.accent },
 });

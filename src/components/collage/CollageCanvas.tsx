@@ -8,6 +8,7 @@ import { colors } from '../../styles/colors';
 import { radii, spacing } from '../../styles/metrics';
 import type { CollageLayout, CollagePlacement, Item } from '../../types/records';
 import { CanvasItem } from './CanvasItem';
+import { SelectionOutline } from './SelectionOutline';
 import { useCanvasGesture } from './useCanvasGesture';
 
 type Props = {
@@ -24,6 +25,8 @@ const INITIAL_CANVAS_WIDTH = 300;
 /** The largest 3:4 canvas that fits the space left by its siblings. */
 export function CollageCanvas({ items, layout, selectedItemId, onSelect, onChange }: Props): ReactElement {
   const [canvasWidth, setCanvasWidth] = useState(INITIAL_CANVAS_WIDTH);
+  const placedItems = listPlacedItems(items, layout);
+  const selection = placedItems.find(({ item }) => item.id === selectedItemId);
   const handleChange = (placement: CollagePlacement): void => onChange(replacePlacement(layout, placement));
   const { gesture, livePlacement } = useCanvasGesture({
     canvasWidth,
@@ -47,7 +50,7 @@ export function CollageCanvas({ items, layout, selectedItemId, onSelect, onChang
           collapsable={false}
           style={[styles.canvas, { width: canvasWidth, backgroundColor: layout.backgroundColor }]}
         >
-          {listPlacedItems(items, layout).map(({ item, placement }) => (
+          {placedItems.map(({ item, placement }) => (
             <CanvasItem
               key={item.id}
               item={item}
@@ -59,6 +62,9 @@ export function CollageCanvas({ items, layout, selectedItemId, onSelect, onChang
               onChange={handleChange}
             />
           ))}
+          {selection && (
+            <SelectionOutline {...selection} livePlacement={livePlacement} canvasWidth={canvasWidth} />
+          )}
         </View>
       </GestureDetector>
     </View>

@@ -5,7 +5,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import {
   CANVAS_ASPECT_RATIO,
   changePlacement,
-  containsPoint,
+  findItemIdAtPoint,
   type PlacementChange,
 } from '../../domain/collage/canvas';
 import { sizes } from '../../styles/metrics';
@@ -43,17 +43,12 @@ export function useCanvasGesture(options: Options): CanvasGesture {
   // The live placement stays until the saved one is rendered, so that the item never jumps back for a frame.
   useEffect(() => {
     if (activeGestureCount.get() === 0) livePlacement.set(null);
-  }, [placements, selectedItemId, activeGestureCount, livePlacement]);
+  }, [placements, activeGestureCount, livePlacement]);
 
   const findItemId = (touch: { x: number; y: number }): string | null => {
     'worklet';
     const point = { x: touch.x / canvasWidth, y: touch.y / canvasHeight };
-    const touchedPlacements = placements.filter((placement) =>
-      containsPoint(placement, aspectRatios[placement.itemId] ?? 1, point, sizes.touchTarget / canvasWidth),
-    );
-    // The smallest item wins, so that one behind a large garment can still be reached.
-    const getArea = ({ itemId, width }: CollagePlacement): number => width ** 2 / (aspectRatios[itemId] ?? 1);
-    return touchedPlacements.sort((first, second) => getArea(first) - getArea(second))[0]?.itemId ?? null;
+    return findItemIdAtPoint(placements, aspectRatios, point, sizes.touchTarget / canvasWidth);
   };
 
   const applyChange = (change: PlacementChange): void => {
@@ -76,7 +71,6 @@ export function useCanvasGesture(options: Options): CanvasGesture {
   };
 
   const pan = Gesture.Pan()
-    .withTestId('collage-pan')
     .minDistance(MIN_DRAG_DISTANCE)
     .averageTouches(true)
     .onBegin((event) => {

@@ -23,34 +23,46 @@ const BACK_TO_FRONT: Category[] = [
 ];
 
 function getBounds(boxes: Box[]): Box {
-  const left = Math.min(...boxes.map((box) => box.x - box.width / 2));
-  const right = Math.max(...boxes.map((box) => box.x + box.width / 2));
-  const top = Math.min(...boxes.map((box) => box.y - box.height / 2));
-  const bottom = Math.max(...boxes.map((box) => box.y + box.height / 2));
+  let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const { x, y, width, height } of boxes) {
+    left = Math.min(left, x - width / 2);
+    right = Math.max(right, x + width / 2);
+    top = Math.min(top, y - height / 2);
+    bottom = Math.max(bottom, y + height / 2);
+  }
   return { x: (left + right) / 2, y: (top + bottom) / 2, width: right - left, height: bottom - top };
 }
 
-/** Returns the width of the smallest 3:4 frame around `nodes`. */
-function getFrameWidth(nodes: PositionedNode[]): number {
-  const { width, height } = getBounds(nodes);
+/** Returns the width of the smallest 3:4 frame around `bounds`. */
+function getFrameWidth({ width, height }: Box): number {
   return Math.max(width, height * CANVAS_ASPECT_RATIO);
 }
 
 /** A lower cost draws the items larger and leaves less of the frame's width or height unused. */
-function getCost(nodes: PositionedNode[]): number {
-  const { width, height } = getBounds(nodes);
-  const unusedSize = Math.abs(width - height * CANVAS_ASPECT_RATIO);
-  return getFrameWidth(nodes) + UNUSED_SIZE_WEIGHT * unusedSize;
+function getCost(bounds: Box): number {
+  const unusedSize = Math.abs(bounds.width - bounds.height * CANVAS_ASPECT_RATIO);
+  return getFrameWidth(bounds) + UNUSED_SIZE_WEIGHT * unusedSize;
 }
 
 function findBestArrangement(items: Item[]): PositionedNode[] {
-  return listColumnArrangements(items.map(createLayoutNode))
-    .flatMap((columns) => {
-      const minHeight = Math.max(...columns.map(getColumnHeight));
-      return HEIGHT_FACTORS.map((factor) => positionColumns(columns, minHeight * factor));
-    })
-    .map((nodes) => ({ nodes, cost: getCost(nodes) }))
-    .reduce((best, candidate) => (candidate.cost < best.cost ? candidate : best)).nodes;
+  const arrangements = listColumnArrangements(items.map(createLayoutNode))
+    .map((columns) => ({ columns, minHeight: Math.max(...columns.map(getColumnHeight)) }))
+    .sort((first, second) => first.minHeight - second.minHeight);
+
+  let bestNodes: PositionedNode[] = [];
+  let bestCost = Infinity;
+  for (const { columns, minHeight } of arrangements) {
+    // A frame that is taller than the best one so far draws the items smaller, so it is not tried.
+    const heights = HEIGHT_FACTORS.map((factor) => minHeight * factor).filter(
+      (height) => height * CANVAS_ASPECT_RATIO < bestCost,
+    );
+    if (heights.length === 0) break;
+    for (const nodes of positionColumns(columns, heights)) {
+      const cost = getCost(getBounds(nodes));
+      if (cost < bestCost) [bestNodes, bestCost] = [nodes, cost];
+    }
+  }
+  return bestNodes;
 }
 
 function round(fraction: number): number {
@@ -62,16 +74,16 @@ export function createAutomaticPlacements(items: Item[]): CollagePlacement[] {
   if (items.length === 0) return [];
   const nodes = findBestArrangement([...items].sort((first, second) => (first.id < second.id ? -1 : 1)));
   const bounds = getBounds(nodes);
-  const scale = CONTENT_FRACTION / getFrameWidth(nodes);
-  const spread = Math.min(MAX_SPREAD, getFrameWidth(nodes) / bounds.width);
-  const getLayer = (node: PositionedNode): number => BACK_TO_FRONT.indexOf(node.item.category);
+  const scale = CONTENT_FRACTION / getFrameWidth(bounds);
+  const spread = Math.min(MAX_SPREAD, getFrameWidth(bounds) / bounds.width);
+  const getLayer = ({ node }: PositionedNode): number => BACK_TO_FRONT.indexOf(node.item.category);
 
   return nodes
     .sort((first, second) => getLayer(first) - getLayer(second))
-    .map((node) => ({
+    .map(({ node, x, y }) => ({
       itemId: node.item.id,
-      x: round(0.5 + (node.x - bounds.x) * spread * scale),
-      y: round(0.5 + (node.y - bounds.y) * scale * CANVAS_ASPECT_RATIO),
+      x: round(0.5 + (x - bounds.x) * spread * scale),
+      y: round(0.5 + (y - bounds.y) * scale * CANVAS_ASPECT_RATIO),
       width: round(node.imageWidth * scale),
       rotation: node.rotation,
     }));

@@ -8,6 +8,8 @@ const MIN_ITEM_SIDE = 0.05;
 const MAX_ITEM_SIDE = 1.6;
 /** The least distance from an item's center to a canvas edge, so that part of it can always be touched. */
 const MIN_CENTER_INSET = 0.04;
+/** An item with this many times the area of one behind it lets touches through to that one. */
+const MAX_COVERING_AREA_RATIO = 2;
 
 export type Size = { width: number; height: number };
 /** `x` and `y` are the center. */
@@ -93,4 +95,28 @@ export function containsPoint(
     Math.abs(localX) <= Math.max(placement.width, minSide) / 2 &&
     Math.abs(localY) <= Math.max(placement.width / aspectRatio, minSide) / 2
   );
+}
+
+/**
+ * Returns the front item under `point`. A much smaller item behind it wins, because it may be showing through
+ * the transparent corners of a large garment.
+ */
+export function findItemIdAtPoint(
+  placements: CollagePlacement[],
+  aspectRatios: Record<string, number>,
+  point: { x: number; y: number },
+  minSide: number,
+): string | null {
+  'worklet';
+  let foundItemId: string | null = null;
+  let foundArea = Infinity;
+  for (const placement of placements) {
+    const aspectRatio = aspectRatios[placement.itemId] ?? 1;
+    const area = (placement.width * placement.width) / aspectRatio;
+    if (area < MAX_COVERING_AREA_RATIO * foundArea && containsPoint(placement, aspectRatio, point, minSide)) {
+      foundItemId = placement.itemId;
+      foundArea = area;
+    }
+  }
+  return foundItemId;
 }

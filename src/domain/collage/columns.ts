@@ -115,10 +115,13 @@ export function listColumnArrangements(nodes: LayoutNode[]): Column[][] {
   const smallItems = nodes
     .filter((node) => !isGarment(node))
     .sort((first, second) => getBodyLevel(second) - getBodyLevel(first));
-  // Outerwear, a dress and a top each need a column, so that they lie beside each other.
+  // Outerwear, a top and up to two dresses each need a column, so that they lie beside each other.
+  const dressCount = garments.filter((node) => node.item.category === 'dress').length;
   const minGarmentColumnCount = Math.max(
     Math.min(1, garments.length),
-    (['outerwear', 'dress', 'top'] as const).filter((category) => hasCategory(garments, category)).length,
+    Number(hasCategory(garments, 'outerwear')) +
+      Number(hasCategory(garments, 'top')) +
+      Math.min(2, dressCount),
   );
 
   const arrangements: Column[][] = [];

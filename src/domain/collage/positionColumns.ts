@@ -1,4 +1,4 @@
-import { sum } from './canvas';
+import { sum, type Box } from './canvas';
 import {
   getColumnHeight,
   getColumnWidth,
@@ -11,8 +11,8 @@ import {
 } from './columns';
 import { getBodyLevel, isGarment, type LayoutNode } from './layoutNodes';
 
-/** `x` and `y` are the center, in the unit of the nominal sizes. */
-export type PositionedNode = LayoutNode & { x: number; y: number };
+/** The box is in the unit of the nominal sizes. */
+export type PositionedNode = Box & { node: LayoutNode };
 
 /** How far neighbors overlap side by side, as a fraction of the narrower one. */
 const OUTERWEAR_OVERLAP = 0.3;
@@ -27,8 +27,7 @@ const MIN_COLUMN_DISTANCE = 0.45;
 const END_GAP_WEIGHT = 0.4;
 
 /** Shares the spare height between the gaps of a column. */
-function positionRows(column: Column, height: number, anchor: number): PositionedNode[] {
-  const spareHeight = height - getColumnHeight(column);
+function positionRows(column: Column, spareHeight: number, anchor: number): PositionedNode[] {
   const openGapCount = column.filter((row, index) => {
     const previousRow = column[index - 1];
     return previousRow && !isJoined(previousRow, row);
@@ -45,7 +44,7 @@ function positionRows(column: Column, height: number, anchor: number): Positione
     return row.map((node) => {
       const x = left + node.width / 2;
       left += node.width + SMALL_ITEM_GAP;
-      return { ...node, x, y };
+      return { node, x, y, width: node.width, height: node.height };
     });
   });
 }
@@ -54,10 +53,10 @@ function positionRows(column: Column, height: number, anchor: number): Positione
 function getAnchor(columns: Column[], index: number): number {
   const nodes = columns[index]?.flat() ?? [];
   // A single row of like items would leave most of a portrait canvas empty, so it becomes a zigzag.
-  const allNodes = columns.flat(2);
-  const isSingleRow = columns.every((column) => column.length === 1);
-  const isAlike = allNodes.every(isGarment) || new Set(allNodes.map(getBodyLevel)).size === 1;
-  if (isSingleRow && isAlike) return index % 2;
+  if (columns.every((column) => column.length === 1)) {
+    const rowNodes = columns.flat(2);
+    if (rowNodes.every(isGarment) || new Set(rowNodes.map(getBodyLevel)).size === 1) return index % 2;
+  }
   if (nodes.every((node) => node.item.category === 'top')) return 0.5;
   return sum(nodes.map(getBodyLevel)) / nodes.length;
 }
@@ -69,24 +68,36 @@ function getOverlapFraction(leftNode: LayoutNode, node: LayoutNode): number {
   return categories.includes('dress') && categories.includes('shoes') ? HEM_OVERLAP : GARMENT_OVERLAP;
 }
 
-/** Returns the least `x` of a column's axis at which its `node` clears `leftNode`. */
-function getMinAxis(leftNode: PositionedNode, node: PositionedNode): number {
-  const sharedHeight = (leftNode.height + node.height) / 2 - Math.abs(leftNode.y - node.y);
-  if (sharedHeight < CORNER_OVERLAP * Math.min(leftNode.height, node.height)) return -Infinity;
-  const overlap = getOverlapFraction(leftNode, node) * Math.min(leftNode.width, node.width);
-  return leftNode.x + (leftNode.width + node.width) / 2 - overlap - node.x;
+/** Returns the least `x` of a column's axis at which its node `right` clears `left`. */
+function getMinAxis(left: PositionedNode, right: PositionedNode): number {
+  const sharedHeight = (left.height + right.height) / 2 - Math.abs(left.y - right.y);
+  if (sharedHeight < CORNER_OVERLAP * Math.min(left.height, right.height)) return -Infinity;
+  const overlap = getOverlapFraction(left.node, right.node) * Math.min(left.width, right.width);
+  return left.x + (left.width + right.width) / 2 - overlap - right.x;
 }
 
-/** Lays `columns` out at `height`, each one as far left as its neighbors allow. */
-export function positionColumns(columns: Column[], height: number): PositionedNode[] {
-  const positionedNodes: PositionedNode[] = [];
-  let axis = 0;
-  columns.forEach((column, index) => {
-    const nodes = positionRows(column, height, getAnchor(columns, index));
-    const meanWidth = (getColumnWidth(columns[index - 1] ?? []) + getColumnWidth(column)) / 2;
-    const minAxes = positionedNodes.flatMap((leftNode) => nodes.map((node) => getMinAxis(leftNode, node)));
-    axis = Math.max(axis + MIN_COLUMN_DISTANCE * meanWidth, ...minAxes);
-    positionedNodes.push(...nodes.map((node) => ({ ...node, x: node.x + axis })));
+/** Returns `columns` laid out at each of `heights`, every column as far left as its neighbors allow. */
+export function positionColumns(columns: Column[], heights: number[]): PositionedNode[][] {
+  const measuredColumns = columns.map((column, index) => ({
+    column,
+    columnHeight: getColumnHeight(column),
+    anchor: getAnchor(columns, index),
+    minDistance:
+      (MIN_COLUMN_DISTANCE * (getColumnWidth(columns[index - 1] ?? []) + getColumnWidth(column))) / 2,
+  }));
+
+  return heights.map((height) => {
+    const positionedNodes: PositionedNode[] = [];
+    let axis = 0;
+    for (const { column, columnHeight, anchor, minDistance } of measuredColumns) {
+      const columnNodes = positionRows(column, height - columnHeight, anchor);
+      axis += minDistance;
+      for (const left of positionedNodes) {
+        for (const right of columnNodes) axis = Math.max(axis, getMinAxis(left, right));
+      }
+      for (const columnNode of columnNodes) columnNode.x += axis;
+      positionedNodes.push(...columnNodes);
+    }
+    return positionedNodes;
   });
-  return positionedNodes;
 }

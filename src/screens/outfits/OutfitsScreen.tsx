@@ -98,7 +98,7 @@ function NoOutfits({ navigation }: Pick<Props, 'navigation'>): ReactElement {
     <EmptyState
       icon="hanger"
       title="Create your first outfit"
-      message="Pick a few pieces and we’ll lay them out for you."
+      message="Pick a few pieces and we’ll lay them out."
       action={{ label: 'New outfit', icon: 'plus', onPress: () => navigation.navigate('OutfitBuilder') }}
     />
   );
