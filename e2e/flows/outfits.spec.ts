@@ -135,11 +135,15 @@ test('a dragged item is where it was left after a reload', async ({ page, device
 test('two fingers resize and rotate an item', async ({ page, device, server }) => {
   const account = await device.signIn(await createAccountWithOutfit(page, server));
   await openCollage(page);
-  await getCanvasItem(page, 'Red shirt').hover();
+  // Any change stores the layout, which gives the starting width.
+  await page.getByRole('radio', { name: 'White background' }).click();
+  await expect.poll(() => getShirtPlacement(account)).toBeDefined();
+  const startWidth = (await getShirtPlacement(account))?.width ?? Infinity;
   const { x, y } = await getCenter(getCanvasItem(page, 'Red shirt'));
   const session = await page.context().newCDPSession(page);
 
-  // The fingers double their distance while they turn 45 degrees clockwise.
+  // The fingers double their distance while they turn 45 degrees clockwise. The recognizers use up the
+  // first part of both movements to activate.
   for (let step = 0; step <= 20; step++) {
     const [radius, angle] = [40 + 2 * step, (step / 20) * (Math.PI / 4)];
     const touchPoints = [1, -1].map((sign, id) => ({
@@ -155,7 +159,7 @@ test('two fingers resize and rotate an item', async ({ page, device, server }) =
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 
   await expect.poll(async () => (await getShirtPlacement(account))?.rotation ?? 0).toBeGreaterThan(30);
-  expect((await getShirtPlacement(account))?.width).toBeGreaterThan(0.6);
+  expect((await getShirtPlacement(account))?.width).toBeGreaterThan(1.2 * startWidth);
 });
 
 test('the exported image contains every item and no selection outline', async ({ page, device, server }) => {
