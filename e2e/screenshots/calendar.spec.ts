@@ -16,7 +16,10 @@ test('calendar with history', async ({ page, server, device }) => {
   await captureScreen(page, 'calendar-today');
 
   await pressButton(page, 'Previous month');
-  await page.getByRole('button', { name: /1 entry$/ }).nth(12).click();
+  await page
+    .getByRole('button', { name: /1 entry$/ })
+    .nth(12)
+    .click();
   await captureScreen(page, 'calendar-month');
   await pressButton(page, /^Options for/);
   await captureScreen(page, 'calendar-entry-options');
@@ -52,7 +55,13 @@ test('calendar of a new user', async ({ page, device }) => {
 test('calendar offline, with the longest text and a deleted item', async ({ page, server, device }) => {
   const account = await server.createDemoAccount();
   const itemIds = (await account.getRecords('item')).slice(0, 12).map(({ id }) => id);
-  await account.saveRecord('wearLog', { date: getToday(), outfitId: null, outfitName: LONGEST_NAME, itemIds, note: LONGEST_NOTE });
+  await account.saveRecord('wearLog', {
+    date: getToday(),
+    outfitId: null,
+    outfitName: LONGEST_NAME,
+    itemIds,
+    note: LONGEST_NOTE,
+  });
   await account.deleteRecord('item', itemIds[1] ?? '');
   await device.signIn(account);
   await page.getByRole('tab', { name: 'Calendar' }).click();

@@ -39,7 +39,13 @@ test('insights of a new user', async ({ page, device }) => {
   await page.getByRole('heading', { name: 'There’s more to see' }).waitFor();
   await captureScreen(page, 'insights-no-wears');
 
-  await account.saveRecord('wearLog', { date: getToday(), outfitId: null, outfitName: null, itemIds: [itemId], note: '' });
+  await account.saveRecord('wearLog', {
+    date: getToday(),
+    outfitId: null,
+    outfitName: null,
+    itemIds: [itemId],
+    note: '',
+  });
   await page.reload();
   await page.getByRole('tab', { name: 'Insights' }).click();
   await page.getByRole('heading', { name: 'Rotation' }).waitFor();

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createWearLog } from '../../test/recordFactories';
 import { computeWearStatistics, getCostPerWear, getItemWear, getOutfitWear } from './wearStatistics';
 

@@ -1,4 +1,4 @@
-import { addDays, getMonth, isWeekend, subDays } from 'date-fns';
+import { addDays, differenceInBusinessDays, getMonth, isWeekend, subDays } from 'date-fns';
 import { SEASONS, type Occasion, type Season } from '../../src/items/vocabulary.ts';
 import type { GarmentName } from './artwork/garments.ts';
 import { ALL_YEAR, COLD, COOL, WARM } from './demoItems.ts';
@@ -151,13 +151,16 @@ function getSeason(date: Date): Season | undefined {
   return SEASONS[Math.floor(((getMonth(date) + 10) % 12) / 3)];
 }
 
-function chooseRotatingEntry(date: Date, daysAgo: number): DemoEntry | null {
+function chooseRotatingEntry(today: Date, daysAgo: number): DemoEntry | null {
+  const date = subDays(today, daysAgo);
   const candidates = ROTATING_OUTFITS.filter(
     ({ occasion, seasons }) =>
       seasons.some((season) => season === getSeason(date)) && isWeekend(date) !== (occasion === 'work'),
   );
+  const workdayCount = differenceInBusinessDays(today, date);
+  const sequenceNumber = isWeekend(date) ? daysAgo - workdayCount : workdayCount;
   // Multiples of the golden ratio spread evenly, so the choice varies and consecutive days differ.
-  const outfit = candidates[Math.floor(((daysAgo * 0.618) % 1) * candidates.length)];
+  const outfit = candidates[Math.floor(((sequenceNumber * 0.618) % 1) * candidates.length)];
   const isSkipped = daysAgo % 11 === 5 || daysAgo % 17 === 13;
   if (!outfit || isSkipped) return null;
 
@@ -171,7 +174,7 @@ export function createWearHistory(today: Date): DemoEntry[] {
   return Array.from({ length: HISTORY_DAY_COUNT }, (_value, index) => index + 1).flatMap((daysAgo) => {
     const date = subDays(today, daysAgo);
     const oneOffEntry = ONE_OFF_ENTRIES_BY_DAYS_AGO.get(daysAgo);
-    return (oneOffEntry ? { date, ...oneOffEntry } : chooseRotatingEntry(date, daysAgo)) ?? [];
+    return (oneOffEntry ? { date, ...oneOffEntry } : chooseRotatingEntry(today, daysAgo)) ?? [];
   });
 }
 

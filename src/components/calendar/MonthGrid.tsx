@@ -8,7 +8,7 @@ import { getMonth, getMonthWeeks, getWeekdayInitials } from '../../domain/calend
 import type { CalendarEntry } from '../../domain/calendarEntries';
 import { clamp } from '../../domain/collage/canvas';
 import { layoutStyles } from '../../styles/layoutStyles';
-import { spacing } from '../../styles/metrics';
+import { sizes, spacing } from '../../styles/metrics';
 import { AppText } from '../common/AppText';
 import { DayCell } from './DayCell';
 
@@ -22,7 +22,7 @@ type Props = {
 };
 
 const MIN_CELL_HEIGHT = 54;
-const MAX_CELL_HEIGHT = 78;
+const MAX_CELL_HEIGHT = 76;
 /** The header, the tab bar, and the selected date's title and first entry. */
 const RESERVED_SCREEN_HEIGHT = 430;
 const SWIPE_ACTIVATION_DISTANCE = 16;
@@ -42,8 +42,14 @@ export function MonthGrid({
   // expo-localization numbers weekdays from 1 for Sunday.
   const firstWeekday = (getCalendars()[0].firstWeekday ?? 1) - 1;
   const weeks = getMonthWeeks(getMonth(selectedDate), firstWeekday);
-  const cellHeight = Math.floor(
-    clamp((windowHeight - RESERVED_SCREEN_HEIGHT) / weeks.length, MIN_CELL_HEIGHT, MAX_CELL_HEIGHT),
+  const hasEntries = (dates: (string | null)[]): boolean =>
+    dates.some((date) => date !== null && entriesByDate.has(date));
+  // A week without entries needs no room for thumbnails.
+  const filledWeekCount = weeks.filter(hasEntries).length;
+  const availableHeight =
+    windowHeight - RESERVED_SCREEN_HEIGHT - (weeks.length - filledWeekCount) * sizes.touchTarget;
+  const filledCellHeight = Math.floor(
+    clamp(availableHeight / Math.max(filledWeekCount, 1), MIN_CELL_HEIGHT, MAX_CELL_HEIGHT),
   );
 
   const offsetX = useSharedValue(0);
@@ -93,7 +99,7 @@ export function MonthGrid({
                     <DayCell
                       date={date}
                       entries={entriesByDate.get(date)}
-                      height={cellHeight}
+                      height={hasEntries(dates) ? filledCellHeight : sizes.touchTarget}
                       isToday={date === today}
                       isSelected={date === selectedDate}
                       onPress={onSelectDate}

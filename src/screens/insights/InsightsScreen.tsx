@@ -8,6 +8,7 @@ import { useSyncRefreshControl } from '../../components/common/useSyncRefreshCon
 import { CategoryDonut } from '../../components/insights/CategoryDonut';
 import { InsightSections } from '../../components/insights/InsightSections';
 import { InsightsPreview } from '../../components/insights/InsightsPreview';
+import { GarmentMosaic } from '../../components/signIn/GarmentMosaic';
 import { useClosets, useCurrentCloset } from '../../stores/recordHooks';
 import { useInsights } from '../../stores/useInsights';
 import { useToday } from '../../stores/useToday';
@@ -47,12 +48,15 @@ export function InsightsScreen({ navigation }: TabScreenProps<'Insights'>): Reac
       )}
       <ScreenScrollView refreshControl={refreshControl}>
         {insights.itemCount === 0 ? (
-          <InsightsPreview
-            title="Get to know your closet"
-            message="Add your clothes and log what you wear. Here’s what you’ll see."
-            actionLabel="Add your clothes"
-            onAction={() => navigation.navigate('Closet')}
-          />
+          <>
+            <GarmentMosaic rowCount={1} />
+            <InsightsPreview
+              title="Get to know your closet"
+              message="Add your clothes and log what you wear. Here’s what you’ll see."
+              actionLabel="Add your clothes"
+              onAction={() => navigation.navigate('Closet')}
+            />
+          </>
         ) : (
           <>
             <CategoryDonut categories={insights.categories} itemCount={insights.itemCount} />
