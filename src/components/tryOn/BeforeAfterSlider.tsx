@@ -11,7 +11,7 @@ import { StoredImage } from '../common/StoredImage';
 type Props = { beforeImageKey: string; afterImageKey: string };
 
 /** Leaves the person, who stands in the middle, in the new clothes. */
-const INITIAL_FRACTION = 0.14;
+const INITIAL_FRACTION = 0.25;
 const ACCESSIBILITY_STEP = 0.25;
 const DEFAULT_ASPECT_RATIO = 3 / 4;
 
