@@ -6,7 +6,6 @@ import type { DetectedGarment, GarmentAnalyzer } from '../src/analysis/garmentAn
 import { extractAlpha, type Mask, readMask, resizeMask } from '../src/analysis/pixels.ts';
 import { MIN_CONFIDENCE } from '../src/items/garmentExtraction.ts';
 
-
 const MIN_IOU = 0.5;
 /** The share of the person above which a category counts as present in the labels. */
 const MIN_AREA_BY_CATEGORY = {

@@ -52,11 +52,11 @@ export function upsampleAlongEdges(
   const data = new Float32Array(width * height * channelCount);
   const columnTaps = createTaps(map.width, width);
   const rowTaps = createTaps(map.height, height);
-const channelsByCell = listSignificantChannels(map);
+  const channelsByCell = listSignificantChannels(map);
 
   for (let pixel = 0; pixel < width * height; pixel++) {
     if (guide.data[pixel * 4 + 3] === 0) continue;
-const offset = pixel * channelCount;
+    const offset = pixel * channelCount;
     let weightSum = 0;
     for (const row of rowTaps[Math.floor(pixel / width)]!) {
       for (const column of columnTaps[pixel % width]!) {
@@ -67,7 +67,8 @@ const offset = pixel * channelCount;
         }
         const weight = row.weight * column.weight * COLOR_WEIGHTS[distance]!;
         weightSum += weight;
-        for (const channel of channelsByCell[cell]!) { data[offset + channel]! += weight * map.data[cell * channelCount + channel]!;
+        for (const channel of channelsByCell[cell]!) {
+          data[offset + channel]! += weight * map.data[cell * channelCount + channel]!;
         }
       }
     }

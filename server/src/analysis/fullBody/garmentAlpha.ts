@@ -15,18 +15,33 @@ const MIN_SILHOUETTE_COVERAGE = 64;
 export type GarmentAlpha = { mask: Mask; bounds: PixelRectangle };
 
 /** Returns the part of the person's `bounds`, relative to them, that the smoothed region can reach. */
-function findWindow(regionBounds: PixelRectangle, labelMap: LabelMap, bounds: PixelRectangle): PixelRectangle {
+function findWindow(
+  regionBounds: PixelRectangle,
+  labelMap: LabelMap,
+  bounds: PixelRectangle,
+): PixelRectangle {
   const [scaleX, scaleY] = [bounds.width / labelMap.width, bounds.height / labelMap.height];
   const left = Math.max(0, Math.floor((regionBounds.left - SMOOTHING_SIGMA) * scaleX));
   const top = Math.max(0, Math.floor((regionBounds.top - SMOOTHING_SIGMA) * scaleY));
   const right = Math.ceil((regionBounds.left + regionBounds.width + SMOOTHING_SIGMA) * scaleX);
   const bottom = Math.ceil((regionBounds.top + regionBounds.height + SMOOTHING_SIGMA) * scaleY);
-  return { left, top, width: Math.min(right, bounds.width) - left, height: Math.min(bottom, bounds.height) - top };
+  return {
+    left,
+    top,
+    width: Math.min(right, bounds.width) - left,
+    height: Math.min(bottom, bounds.height) - top,
+  };
 }
 
-async function enlargeWindow(mask: Mask, { width, height }: PixelRectangle, window: PixelRectangle): Promise<Mask> {
+async function enlargeWindow(
+  mask: Mask,
+  { width, height }: PixelRectangle,
+  window: PixelRectangle,
+): Promise<Mask> {
   const smoothed = await readMask(openMask(mask).blur(SMOOTHING_SIGMA));
-  return readMask(openMask(smoothed).resize(width, height, { fit: 'fill', kernel: 'linear' }).extract(window));
+  return readMask(
+    openMask(smoothed).resize(width, height, { fit: 'fill', kernel: 'linear' }).extract(window),
+  );
 }
 
 /**
@@ -52,7 +67,8 @@ export async function renderGarmentAlpha(
   const edgeSlope = (Math.sqrt(2 * Math.PI) * SMOOTHING_SIGMA * bounds.height) / labelMap.height / EDGE_WIDTH;
   for (let index = 0; index < mask.data.length; index++) {
     // Dividing by the silhouette stops the blur from eroding the region along the outline.
-    const share = smoothRegion.data[index]! / Math.max(smoothSilhouette.data[index]!, MIN_SILHOUETTE_COVERAGE);
+    const share =
+      smoothRegion.data[index]! / Math.max(smoothSilhouette.data[index]!, MIN_SILHOUETTE_COVERAGE);
     mask.data[index]! *= Math.min(1, Math.max(0, (share - EDGE_LEVEL) * edgeSlope + 0.5));
   }
   return { mask, bounds: photoWindow };

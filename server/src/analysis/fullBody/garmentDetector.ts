@@ -28,7 +28,10 @@ async function cutOutGarment(
   return { cutout, boundingBox };
 }
 
-export function createGarmentDetector(matteModel: MatteModel, humanParser: HumanParser): GarmentAnalyzer['detectGarments'] {
+export function createGarmentDetector(
+  matteModel: MatteModel,
+  humanParser: HumanParser,
+): GarmentAnalyzer['detectGarments'] {
   return async (encodedPhoto) => {
     const photo = await decodeImage(encodedPhoto);
     const person = await parsePerson(matteModel, humanParser, photo);
@@ -42,7 +45,11 @@ export function createGarmentDetector(matteModel: MatteModel, humanParser: Human
         const garment = alpha && (await cutOutGarment(photo, alpha));
         if (!garment) return null;
         const garmentType = chooseGarmentType(label, mask, person.tags);
-        return { ...garment, confidence, fields: proposeFields(garmentType, detectColors(garment.cutout, illuminant)) };
+        return {
+          ...garment,
+          confidence,
+          fields: proposeFields(garmentType, detectColors(garment.cutout, illuminant)),
+        };
       }),
     );
     return garments.filter((garment) => garment !== null);

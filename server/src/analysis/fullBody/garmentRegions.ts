@@ -33,11 +33,13 @@ function fillHoles(mask: Mask, labelMap: LabelMap): Mask {
   const isFillable = areas.map((area) => area < maxArea);
   labelMap.data.forEach((label, pixel) => {
     const hole = componentIndices[pixel]!;
-if (hole >= 0 && (label === OUTSIDE_MATTE || label === LABEL.skin)) isFillable[hole] = false;
+    if (hole >= 0 && (label === OUTSIDE_MATTE || label === LABEL.skin)) isFillable[hole] = false;
   });
   return {
     ...mask,
-    data: mask.data.map((coverage, pixel) => (coverage > 0 || isFillable[componentIndices[pixel]!] ? 255 : 0)),
+    data: mask.data.map((coverage, pixel) =>
+      coverage > 0 || isFillable[componentIndices[pixel]!] ? 255 : 0,
+    ),
   };
 }
 
@@ -46,12 +48,13 @@ export function findGarmentRegions(
   person: Pick<ParsedPerson, 'labels' | 'presence'>,
   labelMap: LabelMap,
 ): GarmentRegion[] {
-  const personArea = labelMap.data.length - countPixels(labelMap, OUTSIDE_MATTE) - countPixels(labelMap, LABEL.background);
+  const personArea =
+    labelMap.data.length - countPixels(labelMap, OUTSIDE_MATTE) - countPixels(labelMap, LABEL.background);
   return GARMENT_LABELS.flatMap((label) => {
     const components = removeSmallComponents(selectLabels(labelMap, [label]), 1, MIN_COMPONENT_AREA_RATIO);
     const area = countPixels(components, 255);
     const areaRatio = area / personArea / MIN_AREA_FRACTION[label];
-if (area === 0 || areaRatio < MIN_CANDIDATE_AREA_RATIO) return [];
+    if (area === 0 || areaRatio < MIN_CANDIDATE_AREA_RATIO) return [];
     let probabilitySum = 0;
     components.data.forEach((coverage, pixel) => {
       if (coverage > 0) probabilitySum += person.labels.data[pixel * LABEL_COUNT + LABEL[label]]!;

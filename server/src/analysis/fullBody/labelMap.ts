@@ -39,6 +39,6 @@ export function selectLabels(labelMap: LabelMap, labels: readonly Label[]): Mask
   const coverageByLabel = new Uint8Array(256);
   for (const label of labels) coverageByLabel[LABEL[label]] = 255;
   const data = new Uint8Array(labelMap.data.length);
-for (let pixel = 0; pixel < data.length; pixel++) data[pixel] = coverageByLabel[labelMap.data[pixel]!]!;
-return { ...labelMap, data };
+  for (let pixel = 0; pixel < data.length; pixel++) data[pixel] = coverageByLabel[labelMap.data[pixel]!]!;
+  return { ...labelMap, data };
 }

@@ -26,7 +26,6 @@ const MIN_PROBABILITY = 0.02;
 const PIXEL_EVIDENCE_WEIGHT = 10;
 /** More labels always explain more pixels, so each one has to pay for itself. */
 const LABEL_COST = 0.5;
-const COLOR_VOTE_EXPONENT = 0.75;
 
 type Evidence = Pick<ParsedPerson, 'labels' | 'grid' | 'presence'>;
 
@@ -93,7 +92,7 @@ export function labelOutfit(evidence: Evidence): LabelMap {
     let bestScore = 0;
     for (const label of outfit) {
       const probability = evidence.labels.data[pixel * LABEL_COUNT + label]! + MIN_PROBABILITY;
-      const score = probability * votes[label]! ** COLOR_VOTE_EXPONENT;
+      const score = probability * votes[label]!;
       if (score <= bestScore) continue;
       bestScore = score;
       labelMap.data[pixel] = label;

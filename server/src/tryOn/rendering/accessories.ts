@@ -43,15 +43,24 @@ function choosePlacement(body: Body, { category, garmentType }: Fabric): Placeme
 /** Stretches the lower part of the cutout, which is the front of a coiled belt, around the waist. */
 function fitBelt({ torso, waist, height }: Body, { mask }: Fabric): Panel {
   return {
-    source: createProfileSurface(() => ({ left: 0, right: mask.width }), 0.5 * mask.height, 0.9 * mask.height),
-    target: createProfileSurface(widenProfile(torso.profile, 0.005 * height), waist, waist + 0.022 * height, 0.003 * height),
+    source: createProfileSurface(
+      () => ({ left: 0, right: mask.width }),
+      0.5 * mask.height,
+      0.9 * mask.height,
+    ),
+    target: createProfileSurface(
+      widenProfile(torso.profile, 0.005 * height),
+      waist,
+      waist + 0.022 * height,
+      0.003 * height,
+    ),
   };
 }
 
 /** Places a rigid item in its own shape: where it is worn, or else in the lower hand. */
 export function fitAccessory(body: Body, fabric: Fabric): Panel[] {
   if (fabric.garmentType === 'belt') return [fitBelt(body, fabric)];
-const { width, height } = fabric.mask;
+  const { width, height } = fabric.mask;
   const { x, y, maxWidth, maxHeight, alignment } = choosePlacement(body, fabric);
   const scale = Math.min(maxWidth / width, maxHeight / height);
   const top = y - alignment * height * scale;

@@ -31,7 +31,7 @@ export type ArmSkin = { mask: Mask; patches: Point[][] };
 const getMedianX = (points: Point[]): number => findMedian(points.map(({ x }) => x));
 
 /** Tells arms and hands from the neckline, which touches the chest's center, and from the legs. */
-export function findArmSkin(skin: Mask, silhouette: Mask, levels: Levels): ArmSkin {
+export function findArmSkin(skin: Mask, silhouette: Mask, phoneHand: Mask, levels: Levels): ArmSkin {
   const { height, shoulder, crotch } = levels;
   const chestRow = Math.round(shoulder + 0.07 * height);
   const chest = findExtent(silhouette, chestRow);
@@ -48,6 +48,7 @@ export function findArmSkin(skin: Mask, silhouette: Mask, levels: Levels): ArmSk
   const isNeckline = (points: Point[]): boolean =>
     chest !== undefined &&
     points[0]!.y === chestRow &&
+    !points.some(({ x, y }) => phoneHand.data[y * skin.width + x]! > 0) &&
     Math.abs(getMedianX(points) - getCenter(chest)) < 0.045 * height;
   const isLeg = (points: Point[]): boolean =>
     points[0]!.y > crotch || points.at(-1)!.y > crotch + 0.1 * height;
@@ -103,10 +104,15 @@ export function estimateArm(
     patches.length === 2
       ? patches[side < 0 ? 0 : 1]
       : patches.find((points) => (getMedianX(points) - center) * side > 0);
-  const wrist = patch
-    ? findWrist(patch, elbow, height)
+  const upperArm = sampleRange(0, 1, 5).map((fraction) => interpolatePoints(shoulder, elbow, fraction));
+  const forearmSkin = (patch ?? []).filter((point) =>
+    upperArm.every((center) => measureDistance(point, center) > 0.05 * height),
+  );
+  const isHandVisible = forearmSkin.length > (MIN_HAND_SIZE * height) ** 2;
+  const wrist = isHandVisible
+    ? findWrist(forearmSkin, elbow, height)
     : followOutline(levels.shoulder + 0.31 * height, UPPER_ARM_RADIUS);
-  return { side, shoulder, elbow, wrist, isHandVisible: patch !== undefined };
+  return { side, shoulder, elbow, wrist, isHandVisible };
 }
 
 /** Returns the arm's center at `fraction` of the way from shoulder to wrist, with a rounded elbow. */
@@ -142,9 +148,9 @@ export function createArmSurface(arm: Arm, height: number, length: number, ease:
 /** Returns the arm skin beyond the wrists. */
 export function selectHands(armSkin: Mask, arms: Arm[], height: number): Mask {
   return filterMask(armSkin, (x, y) =>
-    arms.some(({ elbow, wrist }) => {
+    arms.some(({ elbow, wrist, isHandVisible }) => {
       const isPastWrist = measureDistance({ x, y }, elbow) >= measureDistance(wrist, elbow);
-      return isPastWrist && measureDistance({ x, y }, wrist) < 1.4 * HAND_LENGTH * height;
+      return isHandVisible && isPastWrist && measureDistance({ x, y }, wrist) < 1.4 * HAND_LENGTH * height;
     }),
   );
 }

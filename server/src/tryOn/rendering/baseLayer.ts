@@ -4,7 +4,15 @@ import type { Mask } from '../../analysis/pixels.ts';
 import { type Arm, createArmSurface } from './arms.ts';
 import type { Body } from './body.ts';
 import { type Canvas, copyPixels, drawPanels } from './canvas.ts';
-import { createProfileSurface, createSpan, findMedian, interpolate, type Profile, smoothStep, type Surface } from './geometry.ts';
+import {
+  createProfileSurface,
+  createSpan,
+  findMedian,
+  interpolate,
+  type Profile,
+  smoothStep,
+  type Surface,
+} from './geometry.ts';
 import { inpaintRows } from './inpainting.ts';
 import { growMask, invertMask } from './maskFilters.ts';
 import { filterMask } from './maskRows.ts';
@@ -28,7 +36,7 @@ function createLimbTexture(photo: RgbaImage, mask: Mask): RgbaImage {
     offsets.length > 0 ? findMedian(offsets.map((offset) => photo.data[offset + channel]!)) : neutral,
   );
   const shades = [...LIMB_SHADES.map(() => 1), ...LIMB_SHADES];
-const pixels = shades.flatMap((shade) => [...color.map((value) => Math.min(255, value * shade)), 255]);
+  const pixels = shades.flatMap((shade) => [...color.map((value) => Math.min(255, value * shade)), 255]);
   return { data: Buffer.from(pixels), width: LIMB_SHADES.length, height: 2 };
 }
 
@@ -48,7 +56,8 @@ function createSkinTexture({ photo, body }: Canvas): RgbaImage {
 
 function createNeck({ face, neckX, shoulder, height }: Body): Surface {
   const [top, bottom] = [shoulder - 0.07 * height, shoulder + 0.02 * height];
-  const getSpan: Profile = (y) => createSpan(interpolate(face.left + face.width / 2, neckX, smoothStep(top, bottom, y)), 0.028 * height);
+  const getSpan: Profile = (y) =>
+    createSpan(interpolate(face.left + face.width / 2, neckX, smoothStep(top, bottom, y)), 0.028 * height);
   return createProfileSurface(getSpan, top, bottom);
 }
 
@@ -62,7 +71,7 @@ export function drawVisibleArms(canvas: Canvas, clip: Mask): Promise<void> {
   const { arms, shoulder, height } = canvas.body;
   const surfaces = arms.filter(({ isHandVisible }) => isHandVisible).map((arm) => createBareArm(canvas, arm));
   // Fading in below the shoulder avoids a seam against the chest.
-const data = clip.data.slice();
+  const data = clip.data.slice();
   for (let y = 0; y < Math.min(clip.height, shoulder + 0.1 * height); y++) {
     const opacity = smoothStep(shoulder + 0.06 * height, shoulder + 0.1 * height, y);
     for (let index = y * clip.width; index < (y + 1) * clip.width; index++) data[index]! *= opacity;
@@ -77,7 +86,7 @@ const data = clip.data.slice();
  */
 export async function drawBaseLayer(canvas: Canvas, replaced: Mask, areLegsBare: boolean): Promise<Mask> {
   const { photo, body } = canvas;
-  const { height, shoulder, waist, hip, ankle, labelMap } = body;
+  const { height, shoulder, waist, hip, labelMap } = body;
   const worn = selectLabels(labelMap, ['top', 'bottom', 'dress', 'outerwear', 'shoes', 'legwear', 'hair']);
   const erased = filterMask(
     await growMask(replaced, ERASURE_MARGIN * height),
@@ -90,11 +99,11 @@ export async function drawBaseLayer(canvas: Canvas, replaced: Mask, areLegsBare:
   const neck = createNeck(body);
   const chest = createFrontSurface(body.torso.profile, shoulder, hip, 0.03 * height);
   const arms = body.arms.map((arm) => createBareArm(canvas, arm));
-await drawLimbs(canvas, skinTexture, [neck, ...arms, chest], erased);
+  await drawLimbs(canvas, skinTexture, [neck, ...arms, chest], erased);
 
   const legTexture = areLegsBare ? skinTexture : createLimbTexture(photo, selectLabels(labelMap, ['bottom']));
   const legs = body.legs.map(({ profile, bareProfile }) =>
-    createProfileSurface(areLegsBare ? bareProfile : profile, waist, ankle + 0.04 * height),
+    createProfileSurface(areLegsBare ? bareProfile : profile, waist, body.floor - 0.01 * height),
   );
   await drawLimbs(canvas, legTexture, legs, erased);
   return erased;

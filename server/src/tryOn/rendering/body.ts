@@ -4,9 +4,13 @@ import { findMaskBounds, type Mask, type PixelRectangle } from '../../analysis/p
 import { type Arm, estimateArm, findArmSkin, selectHands } from './arms.ts';
 import { clamp, findMedian, getCenter, sampleRange, SIDES } from './geometry.ts';
 import { estimateLeg, type Leg } from './legs.ts';
-import { filterMask, findRuns } from './maskRows.ts';
+import { filterMask, findRuns, uniteMasks } from './maskRows.ts';
 import { createPhotoLabelMap } from './photoLabelMap.ts';
 import { estimateLevels, estimateTorso, type Levels, type Torso } from './torso.ts';
+
+// In standing heights.
+const MAX_PHONE_SIZE = 0.13;
+const PHONE_HAND_RADIUS = 0.065;
 
 /** A person's pose and regions, in photo pixels. */
 export type Body = Levels & {
@@ -34,6 +38,18 @@ function estimateFace(skin: Mask, levels: Levels, torso: Torso): PixelRectangle 
   return { left: center - width / 2, top, width, height: faceHeight };
 }
 
+/** Returns the skin around an object held in front of the chest or face, as in a mirror photo. */
+function selectPhoneHand(labelMap: LabelMap, skin: Mask, { height, waist }: Levels): Mask {
+  const phone = findMaskBounds(filterMask(selectLabels(labelMap, ['background']), (_, y) => y < waist));
+  const isPhone = phone !== null && Math.max(phone.width, phone.height) < MAX_PHONE_SIZE * height;
+  return filterMask(
+    skin,
+    (x, y) =>
+      isPhone &&
+      Math.hypot(x - phone.left - phone.width / 2, y - phone.top - phone.height) < PHONE_HAND_RADIUS * height,
+  );
+}
+
 /** Infers the pose of an upright person from the parser's labels and usual body proportions. */
 export function estimateBody(person: ParsedPerson): Body {
   const labelMap = createPhotoLabelMap(person);
@@ -51,7 +67,8 @@ export function estimateBody(person: ParsedPerson): Body {
     'accessory',
   ]);
   const levels = estimateLevels(labelMap, silhouette, person.bounds);
-  const armSkin = findArmSkin(skin, silhouette, levels);
+  const phoneHand = selectPhoneHand(labelMap, skin, levels);
+  const armSkin = findArmSkin(skin, silhouette, phoneHand, levels);
   const trunk = filterMask(silhouette, (_x, _y, index) => armSkin.mask.data[index] === 0);
   const torso = estimateTorso(silhouette, trunk, levels, person.bounds);
   const covering = selectLabels(labelMap, ['dress', 'outerwear']);
@@ -67,6 +84,6 @@ export function estimateBody(person: ParsedPerson): Body {
     arms,
     legs: SIDES.map((side) => estimateLeg(trunk, covering, levels, torso, side)),
     armSkin: armSkin.mask,
-    hands: selectHands(armSkin.mask, arms, levels.height),
+    hands: uniteMasks(phoneHand, selectHands(armSkin.mask, arms, levels.height)),
   };
 }

@@ -30,7 +30,7 @@ export function copyPixels({ image }: Canvas, source: RgbaImage, mask: Mask): vo
 export async function restorePhoto(canvas: Canvas, mask: Mask): Promise<void> {
   const smoothMask = await blurMask(mask, 0.002 * canvas.body.height);
   // Steepens the blurred edge around half coverage, which leaves it smooth but crisp.
-const sharpened = await readMask(openMask(smoothMask).linear(2.3, -207));
+  const sharpened = await readMask(openMask(smoothMask).linear(2.3, -207));
   copyPixels(canvas, canvas.photo, sharpened);
 }
 

@@ -3,7 +3,13 @@ import type { HumanParser } from '../../analysis/fullBody/humanParser.ts';
 import { type ParsedPerson, parsePerson } from '../../analysis/fullBody/personParsing.ts';
 import type { RgbaImage } from '../../analysis/garmentAnalyzer.ts';
 import type { MatteModel } from '../../analysis/matteModel.ts';
-import { openMask, openRgbaImage, type PixelRectangle, readMask, readRgbaImage } from '../../analysis/pixels.ts';
+import {
+  openMask,
+  openRgbaImage,
+  type PixelRectangle,
+  readMask,
+  readRgbaImage,
+} from '../../analysis/pixels.ts';
 import type { TryOnGarment, TryOnRenderer } from '../tryOnRenderer.ts';
 import { estimateBody } from './body.ts';
 import { loadFabric } from './fabric.ts';
@@ -26,7 +32,11 @@ function findWorkArea({ bounds, matte }: ParsedPerson): PixelRectangle {
   return { left, top: 0, width: right - left, height: matte.height };
 }
 
-async function dressPerson(photo: RgbaImage, person: ParsedPerson, garments: TryOnGarment[]): Promise<RgbaImage> {
+async function dressPerson(
+  photo: RgbaImage,
+  person: ParsedPerson,
+  garments: TryOnGarment[],
+): Promise<RgbaImage> {
   const body = estimateBody(person);
   const textureSize = Math.ceil(TEXTURE_SIZE * body.height);
   const [shading, fabrics] = await Promise.all([
@@ -34,7 +44,10 @@ async function dressPerson(photo: RgbaImage, person: ParsedPerson, garments: Try
     Promise.all(garments.map((garment) => loadFabric(garment, textureSize))),
   ]);
   const image = { ...photo, data: Buffer.from(photo.data) };
-  await drawOutfit({ image, photo, body, shading }, fabrics.filter((fabric) => fabric !== null));
+  await drawOutfit(
+    { image, photo, body, shading },
+    fabrics.filter((fabric) => fabric !== null),
+  );
   return image;
 }
 

@@ -23,7 +23,10 @@ export async function loadFabric(
   maxSize: number,
 ): Promise<Fabric | null> {
   const decoded = await readRgbaImage(sharp(image).resize(maxSize, maxSize, { fit: 'inside' }));
-  const cutout = await createCutout(decoded, removeSmallComponents(extractAlpha(decoded), MIN_COVERAGE, MIN_COMPONENT_AREA_RATIO));
+  const cutout = await createCutout(
+    decoded,
+    removeSmallComponents(extractAlpha(decoded), MIN_COVERAGE, MIN_COMPONENT_AREA_RATIO),
+  );
   if (!cutout) return null;
   const mask = extractAlpha(cutout);
   const interior = await invertMask(await growMask(await invertMask(mask), cutout.width * RIM_WIDTH));

@@ -32,7 +32,7 @@ export function selectReplacedClothes(body: Body, categories: Set<Category>): Ma
   const upper = filterMask(selectLabels(labelMap, UPPER_LABELS), (x, y, index) => {
     const label = labelMap.data[index];
     if (label === LABEL.accessory && y > body.knee) return replacesLower && y < ankle - 0.02 * height;
-const skirtTop = replacesLower && label === LABEL.dress ? waist + 0.01 * height : hip - 0.02 * height;
+    const skirtTop = replacesLower && label === LABEL.dress ? waist + 0.01 * height : hip - 0.02 * height;
     const isSkirt = y > skirtTop && !isNearWrist(body, x, y);
     if (isSkirt && label !== LABEL.top) return replacesSkirt;
     return replacesSleeves && !(keepsFront && Math.abs(x - neckX) < 0.07 * height);

@@ -36,10 +36,7 @@ export function fitShoes(body: Body, fabric: Fabric): Panel[] {
     const ankleX = getCenter(profile(ankle));
     const foot = filterMask(
       feet,
-      (x, y) =>
-        y >= top &&
-        (x - divider) * side >= 0 &&
-        Math.abs(x - ankleX) < MAX_FOOT_REACH * height,
+      (x, y) => y >= top && (x - divider) * side >= 0 && Math.abs(x - ankleX) < MAX_FOOT_REACH * height,
     );
     const target = traceShape(removeSmallComponents(foot, 1, 1), EASE * height);
     return source && target ? [{ source, target }] : [];

@@ -53,7 +53,8 @@ function chooseHem(body: Body, { category, garmentType }: Fabric, pattern: Upper
   const { height, shoulder, hip, crotch, knee, ankle } = body;
   const hem = shoulder + ((pattern.hem - pattern.shoulder) / pattern.chestWidth) * FLAT_CHEST_WIDTH * height;
   if (garmentType === 'jumpsuit') return hip;
-  if (category === 'dress') return clamp(interpolate(shoulder, hem, DRESS_SCALE), crotch + 0.08 * height, ankle - 0.04 * height);
+  if (category === 'dress')
+    return clamp(interpolate(shoulder, hem, DRESS_SCALE), crotch + 0.08 * height, ankle - 0.04 * height);
   if (garmentType === 'coat') return clamp(hem, crotch + 0.08 * height, knee + 0.08 * height);
   return clamp(
     hem,
