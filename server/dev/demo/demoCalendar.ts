@@ -85,6 +85,15 @@ const POLO_OUTFIT = defineOutfit(
   'white-sneakers',
   'navy-backpack',
 );
+const RUNNING_OUTFIT = defineOutfit(
+  'Morning run',
+  'sport',
+  ALL_YEAR,
+  'purple-tank',
+  'navy-leggings',
+  'running-shoes',
+);
+const WRAP_DRESS_OUTFIT = defineOutfit(null, 'work', ALL_YEAR, 'navy-dress', 'brown-loafers', 'canvas-tote');
 
 const ROTATING_OUTFITS = [
   FRIDAY_OUTFIT,
@@ -102,8 +111,6 @@ const ROTATING_OUTFITS = [
     'black-boots',
     'plaid-scarf',
   ),
-  defineOutfit('Morning run', 'sport', ALL_YEAR, 'purple-tank', 'navy-leggings', 'running-shoes'),
-  defineOutfit(null, 'work', ALL_YEAR, 'navy-dress', 'brown-loafers', 'canvas-tote'),
   defineOutfit(null, 'work', COOL, 'orange-cardigan', 'blue-jeans', 'white-sneakers'),
   defineOutfit(null, 'work', COLD, 'cream-sweater', 'green-skirt', 'black-boots'),
   defineOutfit(null, 'work', ALL_YEAR, 'blue-shirt', 'blue-jeans', 'brown-loafers'),
@@ -125,8 +132,13 @@ const ROTATING_OUTFITS = [
   defineOutfit(null, 'casual', ['summer'], 'white-t-shirt', 'denim-shorts', 'brown-sandals', 'sunglasses'),
 ];
 
-/** The rotation never uses these, so their garments count as forgotten in every season. */
+/** The rotation never uses these outfits, so every season has rarely worn and forgotten garments. */
 const ONE_OFF_ENTRIES_BY_DAYS_AGO = new Map([
+  [37, { outfit: RUNNING_OUTFIT, note: '10K along the river' }],
+  [44, { outfit: WRAP_DRESS_OUTFIT, note: 'Conference talk' }],
+  [51, { outfit: RUNNING_OUTFIT, note: '' }],
+  [65, { outfit: RUNNING_OUTFIT, note: '' }],
+  [73, { outfit: WRAP_DRESS_OUTFIT, note: '' }],
   [96, { outfit: EVENING_OUTFIT, note: 'Opening night at the theater' }],
   [142, { outfit: PICNIC_OUTFIT, note: 'Picnic by the river' }],
   [158, { outfit: EVENING_OUTFIT, note: 'Cousin’s wedding' }],
@@ -139,12 +151,15 @@ const NOTES_BY_OCCASION: Partial<Record<Occasion, string[]>> = {
   casual: ['Farmers’ market', 'Brunch with friends', 'Long walk by the canal'],
   outing: ['Museum, then dinner', 'Birthday lunch'],
   date: ['Jazz night', 'Dinner and a movie'],
-  sport: ['10K along the river'],
 };
 
-export const SAVED_OUTFITS = [...ROTATING_OUTFITS, EVENING_OUTFIT, PICNIC_OUTFIT, UNWORN_OUTFIT].filter(
-  (outfit) => outfit.name !== null,
-);
+export const SAVED_OUTFITS = [
+  ...ROTATING_OUTFITS,
+  RUNNING_OUTFIT,
+  EVENING_OUTFIT,
+  PICNIC_OUTFIT,
+  UNWORN_OUTFIT,
+].filter((outfit) => outfit.name !== null);
 
 /** The season in the northern hemisphere. */
 function getSeason(date: Date): Season | undefined {
