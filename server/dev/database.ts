@@ -20,14 +20,17 @@ export function withMaintenanceConnection<Result>(
   return withConnection(replaceDatabaseName(databaseUrl, 'postgres'), work);
 }
 
-/** Creates the database if it is missing, and migrates it. */
-export async function prepareDatabase(databaseUrl: string): Promise<void> {
+export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
   const quotedName = getQuotedDatabaseName(databaseUrl);
   await withMaintenanceConnection(databaseUrl, async (client) => {
     const { rows } = await client.query<{ name: string }>('select datname as name from pg_database');
     if (rows.some(({ name }) => pg.escapeIdentifier(name) === quotedName)) return;
     await client.query(`create database ${quotedName} template template0 encoding 'UTF8'`);
   });
+}
+
+export async function prepareDatabase(databaseUrl: string): Promise<void> {
+  await createDatabaseIfMissing(databaseUrl);
   await migrateDatabase(databaseUrl);
 }
 

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.ts';
-import { timeZoneSchema } from '../openapi/commonSchemas.ts';
+import { createTextSchema, timeZoneSchema } from '../openapi/commonSchemas.ts';
 import { userSchema } from '../sync/recordSchemas.ts';
 
-const signInTokenSchema = z.string().min(1).max(200);
+const signInTokenSchema = createTextSchema(1, 200);
 
 export const signInEmailRequestSchema = z.object({
   email: z.string().trim().toLowerCase().max(LIMITS.emailLength).check(z.email()),
