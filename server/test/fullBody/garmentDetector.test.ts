@@ -54,6 +54,14 @@ describe('detectGarments', () => {
     expect(boundingBox.width * FIGURE_WIDTH).toBeCloseTo(100, -1);
   });
 
+  it('leaves a shoe-colored patch at the knee out of the pair', async () => {
+    const photo = await drawFigurePhoto(drawShape('shoes', 'M102 400h40v30h-40z'));
+
+    const { boundingBox } = await detectGarment('shoes', photo);
+
+    expect(boundingBox.y * FIGURE_HEIGHT).toBeGreaterThan(525);
+  });
+
   it('keeps the skin out of a cutout', async () => {
     const { cutout } = await detectGarment('top', await drawFigurePhoto());
 

@@ -43,6 +43,18 @@ describe('labelOutfit', () => {
     expect(new Set(labelOutfit(evidence).data)).toEqual(new Set([LABEL.dress]));
   });
 
+  it('takes a dress that starts at the waist, beneath a top, for a skirt', () => {
+    const evidence = createEvidence(
+      [
+        { rowCount: 20, gray: 230, probabilities: { top: 1 } },
+        { rowCount: 30, gray: 40, probabilities: { dress: 0.9, bottom: 0.1 } },
+      ],
+      { top: 0.9, dress: 0.9, bottom: 0.1 },
+    );
+
+    expect(new Set(labelOutfit(evidence).data)).toEqual(new Set([LABEL.top, LABEL.bottom]));
+  });
+
   it('gives an uncertain sleeve to the garment of the same color', () => {
     const evidence = createEvidence(
       [

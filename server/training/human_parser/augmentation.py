@@ -55,7 +55,7 @@ def sample_crop_transform(photo: PersonPhoto) -> tuple[float, ...]:
     top -= height * random.triangular(-0.03, 0.06, 0)
     are_feet_out_of_frame = random.random() < 0.12
     bottom += height * (
-        random.uniform(-0.4, -0.08) if are_feet_out_of_frame else random.uniform(-0.01, 0.04)
+        random.uniform(-0.4, -0.08) if are_feet_out_of_frame else random.triangular(-0.02, 0.09, 0)
     )
     if random.random() < 0.5:
         left, right = right, left
@@ -104,11 +104,15 @@ def sample_box(max_width: int, max_height: int) -> tuple[int, int, int, int]:
 
 
 def create_imperfect_matte(tags: ByteArray) -> FloatArray:
-    """Return the silhouette with a shifted edge and leftover patches of background."""
+    """Return the silhouette with a shifted edge and leftover patches of background and floor."""
     silhouette = Image.fromarray((tags > 0).astype(np.uint8) * 255)
     if random.random() < 0.3:
         for _ in range(random.randint(1, 3)):
             ImageDraw.Draw(silhouette).ellipse(sample_box(50, 120), fill=255)
+    if random.random() < 0.12:
+        left, top = random.randint(-20, 35), INPUT_HEIGHT - random.randint(15, 40)
+        floor_patch = (left, top, left + random.randint(40, 110), INPUT_HEIGHT + 5)
+        ImageDraw.Draw(silhouette).ellipse(floor_patch, fill=255)
     blurred = convert_to_floats(silhouette.filter(ImageFilter.BoxBlur(random.uniform(0.5, 2))))
     matte: FloatArray = np.clip((blurred - random.uniform(0.2, 0.6)) * 3 + 0.5, 0, 1)
     return matte

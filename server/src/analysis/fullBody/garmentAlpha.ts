@@ -1,3 +1,4 @@
+import { removeSmallComponents } from '../connectedComponents.ts';
 import { findMaskBounds, type Mask, openMask, type PixelRectangle, readMask } from '../pixels.ts';
 import { type LabelMap, OUTSIDE_MATTE } from './labelMap.ts';
 import type { ParsedPerson } from './personParsing.ts';
@@ -10,6 +11,7 @@ const EDGE_LEVEL = 0.58;
 const EDGE_WIDTH = 1.5;
 /** Stops a garment from spreading along matte that lies far outside the label map's silhouette. */
 const MIN_SILHOUETTE_COVERAGE = 64;
+const MIN_COMPONENT_AREA_RATIO = 0.1;
 
 /** A garment's coverage inside `bounds` of the photo. */
 export type GarmentAlpha = { mask: Mask; bounds: PixelRectangle };
@@ -71,5 +73,6 @@ export async function renderGarmentAlpha(
       smoothRegion.data[index]! / Math.max(smoothSilhouette.data[index]!, MIN_SILHOUETTE_COVERAGE);
     mask.data[index]! *= Math.min(1, Math.max(0, (share - EDGE_LEVEL) * edgeSlope + 0.5));
   }
-  return { mask, bounds: photoWindow };
+  // Smoothing cuts thin bridges, which can leave new islands.
+  return { mask: removeSmallComponents(mask, 1, MIN_COMPONENT_AREA_RATIO), bounds: photoWindow };
 }

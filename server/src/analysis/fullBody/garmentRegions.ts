@@ -22,8 +22,24 @@ const MIN_CANDIDATE_AREA_RATIO = 0.6;
 /** Keeps the second shoe, leg or front panel, and drops specks. */
 const MIN_COMPONENT_AREA_RATIO = 0.15;
 const MAX_HOLE_AREA_RATIO = 0.04;
+/** How much higher one foot can be than the other, in fractions of the person's height. */
+const MAX_FOOT_OFFSET = 0.12;
 
 export type GarmentRegion = { label: GarmentLabel; mask: Mask; confidence: number };
+
+/** Keeps the two components that reach lowest, which drops a sock top or a strap taken for a shoe. */
+function keepLowestPair(mask: Mask): Mask {
+  const { componentIndices, areas } = findConnectedComponents(mask, 1);
+  const pair = areas
+    .map((_, component) => ({ component, lastPixel: componentIndices.lastIndexOf(component) }))
+    .sort((first, second) => second.lastPixel - first.lastPixel)
+    .filter(
+      ({ lastPixel }, _, [lowest]) => lowest!.lastPixel - lastPixel < MAX_FOOT_OFFSET * mask.data.length,
+    )
+    .slice(0, 2)
+    .map(({ component }) => component);
+  return { ...mask, data: mask.data.map((_, pixel) => (pair.includes(componentIndices[pixel]!) ? 255 : 0)) };
+}
 
 /** Fills small enclosed holes, such as a button or a print, unless they show skin or the background. */
 function fillHoles(mask: Mask, labelMap: LabelMap): Mask {
@@ -51,7 +67,8 @@ export function findGarmentRegions(
   const personArea =
     labelMap.data.length - countPixels(labelMap, OUTSIDE_MATTE) - countPixels(labelMap, LABEL.background);
   return GARMENT_LABELS.flatMap((label) => {
-    const components = removeSmallComponents(selectLabels(labelMap, [label]), 1, MIN_COMPONENT_AREA_RATIO);
+    const pieces = removeSmallComponents(selectLabels(labelMap, [label]), 1, MIN_COMPONENT_AREA_RATIO);
+    const components = label === 'shoes' ? keepLowestPair(pieces) : pieces;
     const area = countPixels(components, 255);
     const areaRatio = area / personArea / MIN_AREA_FRACTION[label];
     if (area === 0 || areaRatio < MIN_CANDIDATE_AREA_RATIO) return [];

@@ -18,7 +18,7 @@ const TAG_INDEXES_BY_TYPE: Record<GarmentLabel, [GarmentType, number[]][]> = {
     ['jeans', [25]],
     ['leggings', [27]],
     ['shorts', [40]],
-    ['skirt', [42]],
+    ['skirt', [14, 42]],
   ],
   dress: [
     ['dress', [14]],

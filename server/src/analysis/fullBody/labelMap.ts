@@ -5,8 +5,14 @@ import type { ParsedPerson } from './personParsing.ts';
 /** The value of a pixel outside the matte. Inside it, LABEL.background marks a phone or residue. */
 export const OUTSIDE_MATTE = 255;
 const MIN_MATTE_COVERAGE = 128;
-/** The matte locates the outline better than the parser does, so background needs strong evidence. */
-const BACKGROUND_WEIGHT = 0.25;
+/**
+ * The matte locates the outline better than the parser does, so background needs strong evidence.
+ * Skin needs little, because a finger in a cutout looks worse than a notch.
+ */
+const LABEL_WEIGHTS = new Float32Array(LABEL_COUNT)
+  .fill(1)
+  .with(LABEL.background, 0.25)
+  .with(LABEL.skin, 1.6);
 
 /** One LABEL index or OUTSIDE_MATTE per pixel, row by row. */
 export type LabelMap = { data: Uint8Array; width: number; height: number };
@@ -24,8 +30,7 @@ export function createLabelMap({ labels, grid }: Pick<ParsedPerson, 'labels' | '
     if (grid.data[pixel * 4 + 3]! < MIN_MATTE_COVERAGE) continue;
     let bestScore = -1;
     for (let label = 0; label < LABEL_COUNT; label++) {
-      const weight = label === LABEL.background ? BACKGROUND_WEIGHT : 1;
-      const score = labels.data[pixel * LABEL_COUNT + label]! * weight;
+      const score = labels.data[pixel * LABEL_COUNT + label]! * LABEL_WEIGHTS[label]!;
       if (score <= bestScore) continue;
       bestScore = score;
       data[pixel] = label;

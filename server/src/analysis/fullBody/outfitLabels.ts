@@ -1,4 +1,4 @@
-import { createLabelMap, type LabelMap } from './labelMap.ts';
+import { countPixels, createLabelMap, type LabelMap } from './labelMap.ts';
 import { LABEL, LABEL_COUNT } from './labels.ts';
 import type { ParsedPerson } from './personParsing.ts';
 
@@ -26,6 +26,11 @@ const MIN_PROBABILITY = 0.02;
 const PIXEL_EVIDENCE_WEIGHT = 10;
 /** More labels always explain more pixels, so each one has to pay for itself. */
 const LABEL_COST = 0.5;
+/** Lets a clear glimpse of another garment, such as a collar under a coat, keep its own label. */
+const OUTSIDE_OUTFIT_WEIGHT = 0.2;
+/** The highest that a waistband sits, in fractions of the person's height from the top. */
+const WAIST_LEVEL = 0.3;
+const MAX_SKIRT_SHARE_ABOVE_WAIST = 0.05;
 
 type Evidence = Pick<ParsedPerson, 'labels' | 'grid' | 'presence'>;
 
@@ -80,7 +85,18 @@ function poolVotesByColor(evidence: Evidence, pixels: number[]): Map<number, Flo
   return votesByColor;
 }
 
-/** Labels the person's pixels, dividing the clothing only among the garments of one plausible outfit. */
+/** A "dress" that shows only from the waist down, beneath a top, makes a better item as a skirt. */
+function relabelSkirt(labelMap: LabelMap, outfit: number[]): LabelMap {
+  const upperBody = { ...labelMap, data: labelMap.data.subarray(0, WAIST_LEVEL * labelMap.data.length) };
+  const isSkirt =
+    outfit.includes(top) &&
+    countPixels(upperBody, dress) < MAX_SKIRT_SHARE_ABOVE_WAIST * countPixels(labelMap, dress);
+  return isSkirt
+    ? { ...labelMap, data: labelMap.data.map((label) => (label === dress ? bottom : label)) }
+    : labelMap;
+}
+
+/** Labels the person's pixels, dividing the clothing among the garments of one plausible outfit. */
 export function labelOutfit(evidence: Evidence): LabelMap {
   const labelMap = createLabelMap(evidence);
 
@@ -90,13 +106,13 @@ export function labelOutfit(evidence: Evidence): LabelMap {
   for (const pixel of pixels) {
     const votes = votesByColor.get(getColorKey(evidence, pixel))!;
     let bestScore = 0;
-    for (const label of outfit) {
+    for (const label of CLOTHING_LABELS) {
       const probability = evidence.labels.data[pixel * LABEL_COUNT + label]! + MIN_PROBABILITY;
-      const score = probability * votes[label]!;
+      const score = probability * votes[label]! * (outfit.includes(label) ? 1 : OUTSIDE_OUTFIT_WEIGHT);
       if (score <= bestScore) continue;
       bestScore = score;
       labelMap.data[pixel] = label;
     }
   }
-  return labelMap;
+  return relabelSkirt(labelMap, outfit);
 }

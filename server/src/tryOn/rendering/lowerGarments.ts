@@ -21,7 +21,7 @@ import type { Panel } from './warping.ts';
 
 // In standing heights.
 /** The width of an adult's waistband when it lies flat, which gives a cutout its scale. */
-const FLAT_WAIST_WIDTH = 0.195;
+const FLAT_WAIST_WIDTH = 0.21;
 const EASE = 0.003;
 const MIN_TROUSER_RADIUS = 0.025;
 const HEM_SAG = 0.008;
