@@ -75,7 +75,7 @@ describe('findGarmentRegions', () => {
     const evidence = createEvidence(
       [
         { rowCount: 98, gray: 40, probabilities: { dress: 1 } },
-        { rowCount: 1, gray: 200, probabilities: { bag, dress: (1 - bag) / 2, skin: (1 - bag) / 2 } },
+        { rowCount: 1, gray: 200, probabilities: { bag, dress: (1 - bag) / 2, hair: (1 - bag) / 2 } },
       ],
       { dress: 1, bag },
     );
