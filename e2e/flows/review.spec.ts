@@ -28,6 +28,15 @@ test('of 25 photos, 20 are accepted with a notice, and one tap saves them', asyn
     .toEqual(Array(20).fill('active'));
 });
 
+test('Review scrolls to a photo that is added below a long batch', async ({ page, device }) => {
+  await device.signIn();
+  await addGalleryPhotos(device, await createUniquePhotos(page, 10));
+
+  await addGalleryPhotos(device, [createUnreadablePhoto()]);
+
+  await expect(getButton(page, 'Choose another')).toBeInViewport();
+});
+
 test('an unreadable file fails with its cause and the other photos go on', async ({ page, device }) => {
   await device.signIn();
 

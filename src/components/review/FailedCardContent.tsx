@@ -51,7 +51,7 @@ function UploadFailure({ upload, hasItem }: { upload: Upload; hasItem: boolean }
   const keepCurrent = { label: 'Keep current photo', onPress: () => uploadQueue.cancelUpload(id) };
   return (
     <Failure
-      title="We couldn’t add this photo"
+      title="We couldn’t add this"
       detail={getErrorCodeMessage(errorCode)}
       actions={[isPhotoUnusable ? replace : retry, ...(hasItem ? [keepCurrent] : [])]}
     />

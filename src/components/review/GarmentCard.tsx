@@ -19,8 +19,9 @@ import { PendingCardContent } from './PendingCardContent';
 import { PhotoRepairBanner } from './PhotoRepairBanner';
 import { ReadyCardContent } from './ReadyCardContent';
 
-const PHOTO_WIDTH_FRACTION = 0.27;
-const MAX_PHOTO_SIZE = 128;
+const PHOTO_WIDTH_FRACTION = 0.25;
+const PHOTO_ASPECT_RATIO = 4 / 5;
+const MAX_PHOTO_WIDTH = 128;
 
 type Props = {
   card: ReviewCard;
@@ -39,8 +40,11 @@ export function GarmentCard({
   onRepairPhoto,
 }: Props): ReactElement {
   const { discardCards } = useReviewActions();
-  const photoSize = Math.min(MAX_PHOTO_SIZE, Math.round(useWindowDimensions().width * PHOTO_WIDTH_FRACTION));
-  const photoStyle = { width: photoSize, height: photoSize };
+  const photoWidth = Math.min(
+    MAX_PHOTO_WIDTH,
+    Math.round(useWindowDimensions().width * PHOTO_WIDTH_FRACTION),
+  );
+  const photoStyle = { width: photoWidth, aspectRatio: PHOTO_ASPECT_RATIO };
   const readyItem = card.state === 'ready' ? card.item : undefined;
   const name = readyItem ? getItemName(readyItem) : 'photo';
   const marker = markerNumber !== undefined && (
@@ -113,9 +117,9 @@ export function GarmentCard({
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 10 },
+  card: { padding: spacing.sm },
   selectedCard: { borderColor: colors.textPrimary },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   content: { flex: 1 },
   marker: { top: spacing.xs, left: spacing.xs },
   selectionMark: { position: 'absolute', top: spacing.md, right: spacing.md },
@@ -127,5 +131,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     backgroundColor: colors.surface,
   },
-  repairStatus: { marginTop: 10 },
+  repairStatus: { marginTop: spacing.sm },
 });

@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    padding: 10,
+    padding: spacing.sm,
     borderRadius: radii.card,
     backgroundColor: colors.accentMuted,
   },

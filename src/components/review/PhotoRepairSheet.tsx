@@ -35,7 +35,7 @@ export function PhotoRepairSheet({ item, isOpen, onClose }: Props): ReactElement
       <OptionRow
         icon="crop-rotate"
         title={getFullBodyImageKey(item) ? 'Adjust the crop' : 'Crop or rotate'}
-        description="Frame the piece and we’ll cut it out again"
+        description="Frame it and we’ll cut it out again"
         onPress={closeAndRun(() => navigation.navigate('Crop', { itemId: item.id }))}
       />
       {item.cutoutImageKey ? (

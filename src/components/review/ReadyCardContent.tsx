@@ -22,7 +22,7 @@ export function ReadyCardContent({ item, hasActions }: Props): ReactElement {
   const { saveItems } = useReviewActions();
   const duplicatedItem = useRecord('item', item.duplicateOfItemId);
   const name = getItemName(item);
-  const details = [formatSeasons(item.seasons), formatTerms(item.occasions)].filter(Boolean).join(' · ');
+  const details = [formatSeasons(item.seasons), formatTerms(item.occasions)].filter(Boolean);
 
   return (
     <View>
@@ -41,11 +41,11 @@ export function ReadyCardContent({ item, hasActions }: Props): ReactElement {
           </View>
         )}
       </View>
-      {details !== '' && (
-        <AppText variant="caption" color="textSecondary" numberOfLines={2}>
-          {details}
+      {details.map((detail) => (
+        <AppText key={detail} variant="caption" color="textSecondary" numberOfLines={1}>
+          {detail}
         </AppText>
-      )}
+      ))}
       {duplicatedItem && (
         <View style={styles.badge}>
           <Badge label="Possible duplicate" icon="content-copy" tone="accent" />

@@ -19,7 +19,7 @@ function getHint({ pendingCount, failedCount }: ReviewCounts, isOnline: boolean)
 
 export function ReviewProgress({ counts }: Props): ReactElement {
   const isOnline = useIsOnline();
-  const { totalCount, readyCount, pendingCount } = counts;
+  const { totalCount, readyCount } = counts;
   return (
     <View style={styles.container}>
       <View style={styles.labels}>
@@ -30,7 +30,7 @@ export function ReviewProgress({ counts }: Props): ReactElement {
           {getHint(counts, isOnline)}
         </AppText>
       </View>
-      <ProgressBar label="Photos processed" fraction={1 - pendingCount / totalCount} />
+      <ProgressBar label="Items ready" fraction={readyCount / totalCount} />
     </View>
   );
 }

@@ -42,5 +42,5 @@ export function usePendingStatus({ upload }: ReviewCard, processingTitle: string
   if (!upload) return { step: 'processing', title: processingTitle };
   if (fraction !== null) return { step: 'uploading', title: 'Uploading…', fraction };
   if (isRetrying) return { step: 'waiting', title: 'Can’t upload right now', detail: 'We’ll keep trying.' };
-  return { step: 'waiting', title: 'In line', detail: 'It will upload in a moment.' };
+  return { step: 'waiting', title: 'Waiting to upload', detail: 'Photos go one at a time.' };
 }
