@@ -97,6 +97,12 @@ function sumValuesByCurrency(items: readonly Item[], userCurrency: string): Clos
   );
 }
 
+function rankByCostPerWear(usages: readonly ItemUsage[], currency: string): ItemUsage[] {
+  return usages
+    .filter(({ item, costPerWear }) => costPerWear !== null && item.currency === currency)
+    .sort((first, second) => (second.costPerWear ?? 0) - (first.costPerWear ?? 0));
+}
+
 function filterWornWithin(usages: readonly ItemUsage[], dayCount: number, today: string): ItemUsage[] {
   const cutoffDate = shiftDate(today, -dayCount);
   return usages.filter(({ lastWornOn }) => lastWornOn !== null && lastWornOn > cutoffDate);
@@ -118,6 +124,7 @@ export function computeInsights({
     return { item, wearCount, lastWornOn, costPerWear: getCostPerWear(item.price, wearCount) };
   });
   const wornUsages = usages.filter(({ wearCount }) => wearCount > 0);
+  const values = sumValuesByCurrency(activeItems, userCurrency);
   const recentUsages = new Set(filterWornWithin(usages, FORGOTTEN_AFTER_DAYS, today));
 
   return {
@@ -134,19 +141,13 @@ export function computeInsights({
       .filter((usage) => !recentUsages.has(usage))
       .sort((first, second) => compareText(first.lastWornOn, second.lastWornOn)),
     neverWorn: usages.filter(({ wearCount }) => wearCount === 0),
-    withCostPerWear: usages
-      .filter(({ costPerWear }) => costPerWear !== null)
-      .sort(
-        (first, second) =>
-          compareCurrencies(first.item.currency, second.item.currency, userCurrency) ||
-          (second.costPerWear ?? 0) - (first.costPerWear ?? 0),
-      ),
+    withCostPerWear: values.flatMap(({ currency }) => rankByCostPerWear(usages, currency)),
     withoutCostPerWear: usages.filter(({ costPerWear }) => costPerWear === null),
     rotations: ROTATION_PERIODS_DAYS.map((dayCount) => ({
       dayCount,
       wornCount: filterWornWithin(usages, dayCount, today).length,
     })),
     monthlyWears: countMonthlyWears(wearLogs, closetItems, today),
-    values: sumValuesByCurrency(activeItems, userCurrency),
+    values,
   };
 }
