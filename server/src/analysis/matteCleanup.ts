@@ -7,7 +7,7 @@ type CoverageRange = { residue: number; opaque: number };
 const CONFIDENT_RANGE: CoverageRange = { residue: 70, opaque: 170 };
 /** For a matte in which ISNet found the outline but left much of the fabric faint. */
 const FAINT_RANGE: CoverageRange = { residue: 8, opaque: 24 };
-const MAX_CONFIDENT_FAINT_AREA_RATIO = 0.2;
+const MAX_CONFIDENT_TRANSLUCENT_RATIO = 0.15;
 /** A matte with less opaque area than this fraction of the photo shows no object, only texture. */
 const MIN_OPAQUE_FRACTION = 0.005;
 
@@ -24,16 +24,19 @@ const MAX_HOOK_STEM_WIDTH = 0.04;
 const MIN_HOOK_HEIGHT = 0.02;
 const MAX_HOOK_HEIGHT = 0.25;
 
-function chooseCoverageRange({ data }: Mask): CoverageRange {
+export type MatteStatistics = { opaqueFraction: number; certainty: 'confident' | 'faint' | 'empty' };
+
+export function measureMatte({ data }: Mask): MatteStatistics {
   let opaqueArea = 0;
-  let faintArea = 0;
+  let translucentArea = 0;
   for (let index = 0; index < data.length; index++) {
     if (data[index]! >= CONFIDENT_RANGE.opaque) opaqueArea++;
-    else if (data[index]! >= FAINT_RANGE.opaque) faintArea++;
+    else if (data[index]! > CONFIDENT_RANGE.residue) translucentArea++;
   }
-  const hasObject = opaqueArea >= data.length * MIN_OPAQUE_FRACTION;
-  const isFaint = faintArea > opaqueArea * MAX_CONFIDENT_FAINT_AREA_RATIO;
-  return hasObject && isFaint ? FAINT_RANGE : CONFIDENT_RANGE;
+  const opaqueFraction = opaqueArea / data.length;
+  if (opaqueFraction < MIN_OPAQUE_FRACTION) return { opaqueFraction, certainty: 'empty' };
+  const isFaint = translucentArea > opaqueArea * MAX_CONFIDENT_TRANSLUCENT_RATIO;
+  return { opaqueFraction, certainty: isFaint ? 'faint' : 'confident' };
 }
 
 function stretchCoverage(matte: Mask, { residue, opaque }: CoverageRange): Mask {
@@ -91,7 +94,8 @@ function removeHangerHook(mask: Mask): Mask {
 
 /** Makes the garment opaque, and removes residue, stray objects and a hanger's hook. */
 export function cleanMatte(matte: Mask): Mask {
-  const stretched = stretchCoverage(matte, chooseCoverageRange(matte));
+  const range = measureMatte(matte).certainty === 'faint' ? FAINT_RANGE : CONFIDENT_RANGE;
+  const stretched = stretchCoverage(matte, range);
   const garment = removeSmallComponents(stretched, 1, MIN_COMPONENT_AREA_RATIO);
   return removeHangerHook(fillFalseHoles(garment, matte));
 }

@@ -3,6 +3,7 @@ import { estimateIlluminant, type Illuminant, NEUTRAL_ILLUMINANT } from './color
 import { createCutout } from './cutout.ts';
 import type { GarmentAnalyzer, RgbaImage } from './garmentAnalyzer.ts';
 import type { GarmentClassifier } from './garmentClassifier.ts';
+import { computeGarmentMatte } from './garmentMatte.ts';
 import { cleanMatte } from './matteCleanup.ts';
 import type { MatteModel } from './matteModel.ts';
 import { decodeImage, extractAlpha, type Mask } from './pixels.ts';
@@ -32,7 +33,7 @@ async function segmentGarment(
   if (1 - measureCoverage(alpha) >= MIN_TRANSPARENT_FRACTION) {
     return { mask: alpha, illuminant: NEUTRAL_ILLUMINANT };
   }
-  const mask = cleanMatte(await matteModel.computeMatte(image));
+  const mask = cleanMatte(await computeGarmentMatte(matteModel, image));
   return { mask, illuminant: estimateIlluminant(image, mask) };
 }
 

@@ -42,7 +42,11 @@ describe('cleanMatte', () => {
   });
 
   it('makes a garment opaque when half of it is faint', () => {
-    const matte = createMatte(GARMENT, { ...GARMENT, width: 50, coverage: 50 });
+    const matte = createMatte(
+      GARMENT,
+      { ...GARMENT, width: 50, coverage: 100 },
+      { ...GARMENT, width: 25, coverage: 40 },
+    );
 
     expect(getCoverage(cleanMatte(matte), 70, 100)).toBe(255);
   });

@@ -40,7 +40,7 @@ export function BeforeAfterSlider({ beforeImageKey, afterImageKey }: Props): Rea
       <GestureDetector gesture={dragGesture}>
         <View
           accessible
-          role="slider"
+          accessibilityRole="adjustable"
           aria-label="Before and after"
           accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
           onAccessibilityAction={handleAccessibilityAction}

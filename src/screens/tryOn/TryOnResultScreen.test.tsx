@@ -23,7 +23,7 @@ it('replaces the progress with the comparison when the job finishes', async () =
   api.putRecords({ tryOnJob: [finishedJob] });
   await syncNow();
 
-  expect(screen.getByRole('slider', { name: 'Before and after' })).toBeOnTheScreen();
+  expect(screen.getByRole('adjustable', { name: 'Before and after' })).toBeOnTheScreen();
 });
 
 it('saves the result to the gallery', async () => {
@@ -50,7 +50,7 @@ it('discards the result with Undo', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Discard' }));
 
   expect(await screen.findByRole('button', { name: 'Undo' })).toBeOnTheScreen();
-  expect(screen.queryByRole('slider')).toBeNull();
+  expect(screen.queryByRole('adjustable')).toBeNull();
 });
 
 it('says when the photo shows no person', async () => {
@@ -73,5 +73,5 @@ it('pulls a job that this device has not seen, as when a notification opens it',
 
   await navigate({ name: 'TryOnResult', params: { jobId: finishedJob.id } });
 
-  expect(await screen.findByRole('slider', { name: 'Before and after' })).toBeOnTheScreen();
+  expect(await screen.findByRole('adjustable', { name: 'Before and after' })).toBeOnTheScreen();
 });
