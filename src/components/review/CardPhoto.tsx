@@ -21,6 +21,9 @@ export function CardPhoto({ card, size, style, children }: Props): ReactElement 
         <Image
           source={source}
           recyclingKey={card.itemId}
+          // iOS otherwise decodes a picked 48-megapixel photo at its full size.
+          enforceEarlyResizing
+
           accessibilityLabel=""
           style={StyleSheet.absoluteFill}
         />

@@ -62,7 +62,8 @@ function CornerHandle({ crop, width, height, corner }: Props & { corner: CropCor
     <GestureDetector gesture={pan}>
       <Animated.View
         accessible
-        role="slider"
+        // iOS gives the adjustable trait for this prop, but not for role="slider".
+        accessibilityRole="adjustable"
         aria-label={`${isTop ? 'Top' : 'Bottom'} ${corner.horizontalEdge} corner`}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
         onAccessibilityAction={adjustCorner}

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Banner } from '../../components/common/Banner';
@@ -35,7 +36,7 @@ export function ReviewScreen({ navigation }: StackScreenProps<'Review'>): ReactE
   const endSelection = (): void => setSelectedIds(null);
 
   useEffect(() => clearLastBatch, [clearLastBatch]);
-  useBackButton(selectedIds !== null, endSelection);
+  useBackButton(useIsFocused() && selectedIds !== null, endSelection);
 
   function toggleSelection(itemId: string): void {
     playSelectionHaptic();
