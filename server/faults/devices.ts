@@ -7,7 +7,7 @@ import type { Edit } from '../src/sync/applyEdit.ts';
 import { createUpsert, postMedia, postProcess } from '../test/support/apiCalls.ts';
 import { waitUntil } from '../test/support/waitUntil.ts';
 
-const RETRY_INTERVAL_MS = 500;
+const RETRY_SCHEDULE = { intervalMs: 500, timeoutMs: 300_000 };
 const EDIT_INTERVAL_MS = 200;
 
 /** Repeats a request after a network error or a 5xx, as the app does. A 4xx fails the run. */
@@ -16,7 +16,7 @@ export async function sendWithRetries(send: () => Promise<Response>): Promise<Re
     const response = await send().catch(() => null);
     return response !== null && response.status < 500 && response;
   };
-  const response = await waitUntil('the server answers', getAnswer, { intervalMs: RETRY_INTERVAL_MS });
+  const response = await waitUntil('the server answers', getAnswer, RETRY_SCHEDULE);
   assert.ok(response.ok, `The server answered ${response.status}: ${response.text}`);
   return response;
 }

@@ -13,8 +13,6 @@ import { editUntilAborted, requestProcessing, sendPhoto } from './devices.ts';
 
 const PHOTOS_PER_FAULT = 5;
 const POSTGRES_OUTAGE_MS = 5000;
-/** Long enough for a job to use all its attempts. */
-const FULL_DISK_MS = 30_000;
 const MAX_WORKER_RECOVERY_MS = 60_000;
 const PROCESSING_WAIT = { timeoutMs: 300_000, intervalMs: 250 };
 
@@ -72,7 +70,7 @@ async function sendPhotosDuringFaults(deployment: Deployment, user: BenchmarkUse
   });
   await runFault('Filling the media disk', async () => {
     await disk.fill();
-    await setTimeout(FULL_DISK_MS);
+    await waitUntilProcessed(deployment, user);
     await disk.free();
   });
 

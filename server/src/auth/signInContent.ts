@@ -8,7 +8,7 @@ export function createSignInEmail(to: string, linkUrl: string, lifetimeMinutes: 
     to,
     subject: 'Your Hemline sign-in link',
     ...renderEmail({
-      heading: 'Your closet is one tap away',
+      heading: 'Your closet is a tap away',
       paragraphs: [
         `Open this email on your phone and tap the button. The link works once, for ${lifetimeMinutes} minutes.`,
       ],

@@ -1,4 +1,5 @@
 import type { Response } from 'express';
+import { FONT_STYLE } from './fontFaces.ts';
 import { html, type Html } from './html.ts';
 import { COLORS, FONT_FAMILY } from './theme.ts';
 
@@ -74,7 +75,7 @@ export function sendPage(response: Response, { title, head, body }: Page): void 
         <meta name="theme-color" content="${COLORS.background}" />
         <link rel="icon" href="data:," />
         <title>${title}</title>
-        ${STYLE_SHEET} ${head}
+        ${STYLE_SHEET} ${head} ${FONT_STYLE}
       </head>
       <body>
         <header><span>Hemline</span></header>

@@ -1,7 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, resolve, sep } from 'node:path';
 import type { MediaStorage } from './mediaStorage.ts';
+
+async function flushDirectory(directory: string): Promise<void> {
+  const handle = await open(directory);
+  await handle.sync().finally(() => handle.close());
+}
 
 export function createDiskMediaStorage(rootDirectory: string): MediaStorage {
   function resolvePath(path: string): string {
@@ -21,6 +26,7 @@ export function createDiskMediaStorage(rootDirectory: string): MediaStorage {
         // The phone deletes its copy after the upload, so the file must survive a power failure.
         await writeFile(temporaryPath, data, { flush: true });
         await rename(temporaryPath, filePath);
+        await flushDirectory(dirname(filePath));
       } catch (error) {
         await rm(temporaryPath, { force: true });
         throw error;

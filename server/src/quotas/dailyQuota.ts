@@ -22,10 +22,14 @@ async function getCurrentWindow(
 ): Promise<QuotaWindow> {
   const { rows } = await client.query<QuotaWindow>(
     `select used_count as "usedCount", started_at as "startedAt", resets_at as "resetsAt"
-     from daily_quotas where user_id = $1 and name = $2 and resets_at > $3`,
-    [userId, quota.name, now],
+     from daily_quotas where user_id = $1 and name = $2`,
+    [userId, quota.name],
   );
-  return rows[0] ?? { usedCount: 0, startedAt: now, resetsAt: getNextLocalMidnight(now, timeZone) };
+  const [lastWindow] = rows;
+  if (lastWindow && lastWindow.resetsAt > now) return lastWindow;
+  // Not `now`: a simultaneous request that read the clock earlier can get the lock later.
+  const startedAt = lastWindow?.resetsAt ?? new Date(0);
+  return { usedCount: 0, startedAt, resetsAt: getNextLocalMidnight(now, timeZone) };
 }
 
 export async function getQuotaStatus(transaction: UserTransaction, quota: DailyQuota): Promise<QuotaStatus> {

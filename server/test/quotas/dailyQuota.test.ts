@@ -67,3 +67,14 @@ it('does not credit yesterday’s released use to today', async () => {
 
   expect((await getStatus()).remainingCount).toBe(1);
 });
+
+it('returns a use whose request read the clock before the day’s first use', async () => {
+  user.server.clock.advance(5);
+  await reserve();
+  user.server.clock.setTime(NOON);
+  await reserve();
+
+  await runLocked((transaction) => releaseQuota(transaction, QUOTA, NOON));
+
+  expect((await getStatus()).remainingCount).toBe(1);
+});
