@@ -1,7 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer, type NavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement, Ref } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { CalendarEntryEditorScreen } from '../screens/calendar/CalendarEntryEditorScreen';
 import { CalendarSearchScreen } from '../screens/calendar/CalendarSearchScreen';
 import { ArchiveScreen } from '../screens/closet/ArchiveScreen';
@@ -22,7 +22,7 @@ import { TryOnResultScreen } from '../screens/tryOn/TryOnResultScreen';
 import { TryOnScreen } from '../screens/tryOn/TryOnScreen';
 import { colors } from '../styles/colors';
 import type { StackParamList } from '../types/navigation';
-import { linking } from './linking';
+import { linking, NotificationLinkListener } from './linking';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackParamList>();
@@ -32,8 +32,10 @@ const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: c
 export type RootNavigatorProps = { navigationRef?: Ref<NavigationContainerRef<StackParamList>> };
 
 export function RootNavigator({ navigationRef }: RootNavigatorProps): ReactElement {
+  const [isReady, setIsReady] = useState(false);
   return (
-    <NavigationContainer ref={navigationRef} theme={theme} linking={linking}>
+    <NavigationContainer ref={navigationRef} theme={theme} linking={linking} onReady={() => setIsReady(true)}>
+      {isReady && <NotificationLinkListener />}
       <BottomSheetModalProvider>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Tabs" component={TabNavigator} />

@@ -6,13 +6,11 @@ import { InsightsScreen } from '../screens/insights/InsightsScreen';
 import { OutfitsScreen } from '../screens/outfits/OutfitsScreen';
 import { StylistScreen } from '../screens/stylist/StylistScreen';
 import type { TabParamList } from '../types/navigation';
-import { useNotificationLinks } from './linking';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
-  useNotificationLinks();
   return (
     <Tab.Navigator
       tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
