@@ -7,30 +7,33 @@ import {
   isSameYear,
   parseISO,
 } from 'date-fns';
-import { toIsoDate } from './dates';
+import { createDateFormatter, formatMonthDay, toIsoDate } from './dates';
 import { formatCount } from './vocabulary';
 
 /** Dates here are YYYY-MM-DD and months are YYYY-MM. `firstWeekday` is 0 for Sunday and 1 for Monday. */
 const DAYS_PER_WEEK = 7;
-const REFERENCE_SUNDAY = parseISO('2023-01-01');
+const REFERENCE_SUNDAY = '2023-01-01';
 
-const createFormat = (options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat =>
-  new Intl.DateTimeFormat(undefined, options);
-
-const monthFormat = createFormat({ month: 'long' });
-const shortMonthFormat = createFormat({ month: 'short' });
-const monthYearFormat = createFormat({ month: 'long', year: 'numeric' });
-const shortMonthYearFormat = createFormat({ month: 'short', year: 'numeric' });
-const weekdayInitialFormat = createFormat({ weekday: 'narrow' });
-const monthDayFormat = createFormat({ month: 'short', day: 'numeric' });
-const weekdayDateFormat = createFormat({ weekday: 'short', month: 'short', day: 'numeric' });
-const weekdayDateYearFormat = createFormat({
+const formatMonthName = createDateFormatter({ month: 'long' });
+const formatShortMonthYear = createDateFormatter({ month: 'short', year: 'numeric' });
+const formatWeekdayInitial = createDateFormatter({ weekday: 'narrow' });
+const formatWeekdayDate = createDateFormatter({ weekday: 'short', month: 'short', day: 'numeric' });
+const formatWeekdayDateYear = createDateFormatter({
   weekday: 'short',
   month: 'short',
   day: 'numeric',
   year: 'numeric',
 });
-const spokenDateFormat = createFormat({ weekday: 'long', month: 'long', day: 'numeric', year: 'numeric' });
+
+export const formatShortMonth = createDateFormatter({ month: 'short' });
+export const formatSpokenMonth = createDateFormatter({ month: 'long', year: 'numeric' });
+/** "Friday, January 15, 2027". */
+export const formatSpokenDate = createDateFormatter({
+  weekday: 'long',
+  month: 'long',
+  day: 'numeric',
+  year: 'numeric',
+});
 
 const RELATIVE_DAY_NAMES = new Map([
   [-1, 'Tomorrow'],
@@ -71,35 +74,20 @@ export function getMonthWeeks(month: string, firstWeekday: number): (string | nu
 
 export function getWeekdayInitials(firstWeekday: number): string[] {
   return Array.from({ length: DAYS_PER_WEEK }, (_day, index) =>
-    weekdayInitialFormat.format(addDays(REFERENCE_SUNDAY, firstWeekday + index)),
+    formatWeekdayInitial(shiftDate(REFERENCE_SUNDAY, firstWeekday + index)),
   );
 }
 
 /** "January" in the current year, otherwise "Dec 2026". */
 export function formatMonthTitle(month: string, today: string): string {
-  const firstDay = parseISO(month);
-  return (isSameYear(firstDay, parseISO(today)) ? monthFormat : shortMonthYearFormat).format(firstDay);
-}
-
-export function formatShortMonth(month: string): string {
-  return shortMonthFormat.format(parseISO(month));
-}
-
-export function formatSpokenMonth(month: string): string {
-  return monthYearFormat.format(parseISO(month));
+  return isSameYear(parseISO(month), parseISO(today)) ? formatMonthName(month) : formatShortMonthYear(month);
 }
 
 /** "Today, Jan 15", "Mon, Jan 4", or "Thu, Dec 24, 2026" in another year. */
 export function formatDayTitle(date: string, today: string): string {
-  const day = parseISO(date);
   const relativeName = RELATIVE_DAY_NAMES.get(countDaysSince(date, today));
-  if (relativeName) return `${relativeName}, ${monthDayFormat.format(day)}`;
-  return (isSameYear(day, parseISO(today)) ? weekdayDateFormat : weekdayDateYearFormat).format(day);
-}
-
-/** "Friday, January 15, 2027". */
-export function formatSpokenDate(date: string): string {
-  return spokenDateFormat.format(parseISO(date));
+  if (relativeName) return `${relativeName}, ${formatMonthDay(date)}`;
+  return isSameYear(parseISO(date), parseISO(today)) ? formatWeekdayDate(date) : formatWeekdayDateYear(date);
 }
 
 /** "142 days ago", or "Never worn" for a null `lastWornOn`. */

@@ -1,11 +1,19 @@
 import { format, isSameYear, parseISO } from 'date-fns';
 
-const monthDayFormat = new Intl.DateTimeFormat(undefined, { month: 'short', day: 'numeric' });
-const fullDateFormat = new Intl.DateTimeFormat(undefined, {
-  year: 'numeric',
-  month: 'short',
-  day: 'numeric',
-});
+/**
+ * Returns a function that formats a YYYY-MM-DD date or a YYYY-MM month in the device's locale. It parses and
+ * formats in UTC, because an Intl formatter keeps its initial time zone when the device's changes.
+ */
+export function createDateFormatter(options: Intl.DateTimeFormatOptions): (isoDate: string) => string {
+  const dateFormat = new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' });
+  return (isoDate) => dateFormat.format(Date.parse(isoDate));
+}
+
+/** "Jan 4" in the device's locale. */
+export const formatMonthDay = createDateFormatter({ month: 'short', day: 'numeric' });
+
+/** "Jan 4, 2027" in the device's locale. */
+export const formatFullDate = createDateFormatter({ year: 'numeric', month: 'short', day: 'numeric' });
 
 /** The calendar date of `date` in the device's time zone, as YYYY-MM-DD. */
 export function toIsoDate(date: Date): string {
@@ -16,13 +24,7 @@ export function getToday(): string {
   return toIsoDate(new Date());
 }
 
-/** "Jan 4, 2027" in the device's locale. */
-export function formatFullDate(isoDate: string): string {
-  return fullDateFormat.format(parseISO(isoDate));
-}
-
 /** "Jan 4" in the device's locale, with the year when it is not the current one. */
 export function formatShortDate(isoDate: string): string {
-  const date = parseISO(isoDate);
-  return (isSameYear(date, new Date()) ? monthDayFormat : fullDateFormat).format(date);
+  return isSameYear(parseISO(isoDate), new Date()) ? formatMonthDay(isoDate) : formatFullDate(isoDate);
 }
