@@ -1,5 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCurrentToast, useToast } from '../../stores/useToast';
@@ -21,14 +22,20 @@ export function ToastHost(): ReactElement | null {
   }, [toast]);
 
   if (!toast) return null;
+  const bottomInset = Math.max(insets.bottom, spacing.md);
   return (
-    <Animated.View
-      key={toast.id}
-      entering={FadeIn}
+    <KeyboardStickyView
+      offset={{ opened: bottomInset - spacing.md }}
       pointerEvents="box-none"
-      style={[styles.container, { bottom: Math.max(insets.bottom, spacing.md) + BOTTOM_CLEARANCE }]}
+      style={[styles.container, { bottom: bottomInset + BOTTOM_CLEARANCE }]}
     >
-      <View role="status" pointerEvents={toast.actionLabel ? 'box-none' : 'none'} style={styles.toast}>
+      <Animated.View
+        key={toast.id}
+        entering={FadeIn}
+        role="status"
+        pointerEvents={toast.actionLabel ? 'box-none' : 'none'}
+        style={styles.toast}
+      >
         <AppText variant="bodyMedium" color="textInverse" style={styles.message}>
           {toast.message}
         </AppText>
@@ -39,8 +46,8 @@ export function ToastHost(): ReactElement | null {
             </AppText>
           </Touchable>
         )}
-      </View>
-    </Animated.View>
+      </Animated.View>
+    </KeyboardStickyView>
   );
 }
 
