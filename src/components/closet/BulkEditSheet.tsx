@@ -57,6 +57,15 @@ function BulkEditForm({ itemIds, onClose, onApplied }: Omit<Props, 'isOpen'>): R
 
   return (
     <>
+      {/* First, because a sheet that is taller than the space above the keyboard does not scroll to its input. */}
+      <TextField
+        label="Brand"
+        placeholder="Keep each item’s brand"
+        autoCapitalize="words"
+        maxLength={LIMITS.brandLength}
+        value={edit.brand ?? ''}
+        onChangeText={(brand) => setEdit({ ...edit, brand })}
+      />
       <Field label="Labels">
         <LabelChips
           selectedIds={labelIds}
@@ -86,14 +95,6 @@ function BulkEditForm({ itemIds, onClose, onApplied }: Omit<Props, 'isOpen'>): R
           />
         </Field>
       )}
-      <TextField
-        label="Brand"
-        placeholder="Keep each item’s brand"
-        autoCapitalize="words"
-        maxLength={LIMITS.brandLength}
-        value={edit.brand ?? ''}
-        onChangeText={(brand) => setEdit({ ...edit, brand })}
-      />
       <Button label="Apply" isDisabled={Object.keys(edit).length === 0} onPress={applyEdit} />
     </>
   );

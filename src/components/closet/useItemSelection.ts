@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import { toggleValue } from '../../domain/lists';
 import { playSelectionHaptic } from '../../services/haptics';
 import type { Item } from '../../types/records';
@@ -32,6 +33,8 @@ export function useItemSelection(visibleItems: readonly Item[]): ItemSelection {
     endSelection,
     selectAll: () => setChosenIds(visibleItems.map((item) => item.id)),
     toggleItem: (item) => {
+      // After a search, the keyboard would cover the selection bar.
+      Keyboard.dismiss();
       playSelectionHaptic();
       setChosenIds(toggleValue(selectedIds, item.id));
     },
