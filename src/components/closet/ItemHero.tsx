@@ -11,6 +11,8 @@ import { StoredImage } from '../common/StoredImage';
 type Props = { item: Item };
 
 const WINDOW_HEIGHT_FRACTION = 0.35;
+/** The background extends this far above the content, where an iOS overscroll would otherwise show a gap. */
+const OVERSCROLL_HEIGHT = 600;
 
 export function ItemHero({ item }: Props): ReactElement {
   const { height: windowHeight } = useWindowDimensions();
@@ -32,6 +34,8 @@ export function ItemHero({ item }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   hero: {
+    marginTop: -OVERSCROLL_HEIGHT,
+    paddingTop: OVERSCROLL_HEIGHT,
     marginHorizontal: -spacing.gutter,
     paddingHorizontal: spacing.xxl,
     paddingBottom: spacing.xl,
