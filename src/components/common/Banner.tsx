@@ -6,6 +6,7 @@ import { AppText } from './AppText';
 import { TONES } from './Badge';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 type Props = {
   icon: IconName;
@@ -18,6 +19,7 @@ type Props = {
 };
 
 export function Banner({ icon, message, tone = 'accent', onPress, actionLabel, style }: Props): ReactElement {
+  useAnnouncement(tone === 'danger' && !onPress ? message : null);
   const { backgroundColor, contentColor } = TONES[tone];
   const bannerStyle = [styles.banner, { backgroundColor }, style];
   const content = (

@@ -3,11 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '../../styles/colors';
 import { radii, sizes, spacing } from '../../styles/metrics';
 import { AppText } from './AppText';
+import { useAnnouncement } from './useAnnouncement';
 
 type Props = { label?: string; hint?: string; errorMessage?: string | null; children: ReactNode };
 
 /** A form control with its label above and its error below. */
 export function Field({ label, hint, errorMessage, children }: Props): ReactElement {
+  useAnnouncement(errorMessage);
   return (
     <View style={styles.field}>
       {label !== undefined && (

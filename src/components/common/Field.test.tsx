@@ -1,0 +1,9 @@
+import { render } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { Field } from './Field';
+
+it('announces its error to a screen reader', () => {
+  render(<Field errorMessage="Enter a name.">{null}</Field>);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Enter a name.');
+});
