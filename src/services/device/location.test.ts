@@ -3,6 +3,7 @@ import { location } from './location';
 
 jest.mock('expo-location', () => ({
   Accuracy: { Low: 2 },
+  getForegroundPermissionsAsync: jest.fn(),
   requestForegroundPermissionsAsync: jest.fn(),
   getLastKnownPositionAsync: jest.fn(),
   getCurrentPositionAsync: jest.fn(),
@@ -14,6 +15,7 @@ const POSITION = { coords: { latitude: 51.5, longitude: -0.12 } };
 beforeEach(() => {
   jest.useFakeTimers();
   jest.resetAllMocks();
+  nativeModule.getForegroundPermissionsAsync.mockResolvedValue({ granted: false });
   nativeModule.requestForegroundPermissionsAsync.mockResolvedValue({ granted: true });
   nativeModule.getLastKnownPositionAsync.mockResolvedValue(null);
 });
@@ -24,6 +26,15 @@ it('reports a denied permission', async () => {
   nativeModule.requestForegroundPermissionsAsync.mockResolvedValue({ granted: false });
 
   expect(await location.getCurrentLocation()).toEqual({ status: 'denied' });
+});
+
+it('does not request a permission that is already granted', async () => {
+  nativeModule.getForegroundPermissionsAsync.mockResolvedValue({ granted: true });
+  nativeModule.getLastKnownPositionAsync.mockResolvedValue(POSITION);
+
+  await location.getCurrentLocation();
+
+  expect(nativeModule.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
 });
 
 it('uses a recent position without waiting for a new one', async () => {
