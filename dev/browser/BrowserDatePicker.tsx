@@ -4,7 +4,17 @@ import type { DatePickerProps } from '../../src/services/device/deviceServices';
 
 const DATE_FORMAT = 'yyyy-MM-dd';
 
-export function BrowserDatePicker({ value, maximumDate, onSelect }: DatePickerProps): ReactElement {
+export function BrowserDatePicker({
+  value,
+  maximumDate,
+  onSelect,
+  onDismiss,
+}: DatePickerProps): ReactElement {
+  function selectDate(text: string): void {
+    onSelect(parseISO(text));
+    onDismiss();
+  }
+
   return (
     <input
       type="date"
@@ -13,7 +23,7 @@ export function BrowserDatePicker({ value, maximumDate, onSelect }: DatePickerPr
       min="1900-01-01"
       max={maximumDate && format(maximumDate, DATE_FORMAT)}
       required
-      onChange={({ target }) => target.validity.valid && onSelect(parseISO(target.value))}
+      onChange={({ target }) => target.validity.valid && selectDate(target.value)}
       style={{ padding: 12, fontSize: 16 }}
     />
   );

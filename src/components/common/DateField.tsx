@@ -30,11 +30,6 @@ export function DateField({ label, value, maximumDate, onChange, onClear }: Prop
     setIsPicking(!isPicking);
   }
 
-  function handleSelect(date: Date): void {
-    setIsPicking(false);
-    onChange(toIsoDate(date));
-  }
-
   return (
     <Field label={label}>
       <View style={fieldStyles.box}>
@@ -60,7 +55,7 @@ export function DateField({ label, value, maximumDate, onChange, onClear }: Prop
         <DatePicker
           value={value ? parseISO(value) : new Date()}
           maximumDate={maximumDate}
-          onSelect={handleSelect}
+          onSelect={(date) => onChange(toIsoDate(date))}
           onDismiss={() => setIsPicking(false)}
         />
       )}

@@ -1,5 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { render } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { datePicker } from './datePicker';
 
@@ -25,6 +25,26 @@ it('passes the selected date to the latest onSelect', () => {
 
   expect(onSelect).toHaveBeenCalledWith(SELECTED_DATE);
 });
+
+it('closes after a change on Android only', () => {
+  const onDismiss = jest.fn();
+  render(<DatePicker value={INITIAL_DATE} onSelect={() => {}} onDismiss={onDismiss} />);
+
+  nativePicker.mock.lastCall[0].onValueChange({}, SELECTED_DATE);
+
+  expect(onDismiss).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
+});
+
+if (Platform.OS === 'ios') {
+  it('selects the initial date on Done', () => {
+    const onSelect = jest.fn();
+    render(<DatePicker value={INITIAL_DATE} onSelect={onSelect} onDismiss={() => {}} />);
+
+    fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+
+    expect(onSelect).toHaveBeenCalledWith(INITIAL_DATE);
+  });
+}
 
 it('opens a dialog on Android only, and does not reopen it on a re-render', () => {
   const { rerender } = render(<DatePicker value={INITIAL_DATE} onSelect={() => {}} onDismiss={() => {}} />);

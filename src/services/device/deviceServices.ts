@@ -100,8 +100,8 @@ export type DatePickerProps = {
 
 export type DatePickerService = {
   /**
-   * Mount it to ask for a date, and unmount it in `onSelect` and `onDismiss`. It is an inline calendar on iOS
-   * and a dialog on Android.
+   * Mount it to ask for a date, and unmount it in `onDismiss`. It is a dialog on Android, and on iOS an inline
+   * calendar that calls `onSelect` for every change.
    */
   DatePicker: ComponentType<DatePickerProps>;
 };
