@@ -116,6 +116,18 @@ describe('what to wear', () => {
     expect(new Set(suggestedShoes).size).toBeGreaterThan(1);
   });
 
+  it('prefers a sweater to a long-unworn T-shirt under a puffer', () => {
+    const items = [
+      createStylistItem('T-shirt', 't-shirt', 'white', { lastWorn: '2026-09-01' }),
+      createStylistItem('Puffer', 'puffer', 'olive'),
+      ...selectItems('Wool sweater', 'Blue jeans', 'Black boots'),
+    ];
+
+    expect(suggestOutfit(createContext({ items, forecast: coldRain })).outfitSuggestion).toContain(
+      'Wool sweater',
+    );
+  });
+
   it('avoids clashing colors', () => {
     const tops = [
       createStylistItem('Red top', 'blouse', 'red'),

@@ -1,6 +1,12 @@
 import type { GarmentType } from '../../items/vocabulary.ts';
 import { isRightForTemperature, type Garment } from './garment.ts';
-import { scoreCombination, scoreGarment, scoreWarmth, type OutfitCriteria } from './scoring.ts';
+import {
+  scoreCombination,
+  scoreGarment,
+  scoreLayering,
+  scoreWarmth,
+  type OutfitCriteria,
+} from './scoring.ts';
 
 const SCARF_MAX_TEMPERATURE = 7;
 const SUNGLASSES_MIN_TEMPERATURE = 25;
@@ -16,7 +22,8 @@ export function rankAdditions(outfit: Garment[], candidates: Garment[], criteria
       const score =
         scoreGarment(garment, criteria) +
         scoreCombination(garments) * 2 +
-        scoreWarmth(garments, criteria) * 2;
+        scoreWarmth(garments, criteria) * 2 +
+        scoreLayering(garments, criteria) * 2;
       return { garment, score };
     })
     .sort((first, second) => second.score - first.score)

@@ -19,14 +19,7 @@ export type GarmentTraits = {
 
 export type Garment = StylistItem & GarmentTraits & { slot: Slot };
 
-const DEFAULT_TRAITS: GarmentTraits = {
-  warmth: 0,
-  formality: 2,
-  rainRating: 0,
-  minTemperature: -Infinity,
-  maxTemperature: Infinity,
-};
-
+/** A trait that is left out has the default from `createGarment`. */
 const TRAITS_BY_TYPE: Record<GarmentType, Partial<GarmentTraits>> = {
   't-shirt': { warmth: 1, formality: 1 },
   'long-sleeve': { warmth: 1.9, formality: 1.5, maxTemperature: 26 },
@@ -122,13 +115,12 @@ function getSeasonTraits({ seasons }: StylistItem): Partial<GarmentTraits> {
 }
 
 /** Temperature limits only ever narrow; any other trait is replaced. */
-function mergeTraits(traits: GarmentTraits, changes: Partial<GarmentTraits>): GarmentTraits {
-  return {
-    ...traits,
-    ...changes,
-    minTemperature: Math.max(traits.minTemperature, changes.minTemperature ?? -Infinity),
-    maxTemperature: Math.min(traits.maxTemperature, changes.maxTemperature ?? Infinity),
-  };
+function applyTraits(garment: Garment, traits: Partial<GarmentTraits>): void {
+  garment.warmth = traits.warmth ?? garment.warmth;
+  garment.formality = traits.formality ?? garment.formality;
+  garment.rainRating = traits.rainRating ?? garment.rainRating;
+  garment.minTemperature = Math.max(garment.minTemperature, traits.minTemperature ?? -Infinity);
+  garment.maxTemperature = Math.min(garment.maxTemperature, traits.maxTemperature ?? Infinity);
 }
 
 function getSlot(item: StylistItem): Slot {
@@ -137,14 +129,32 @@ function getSlot(item: StylistItem): Slot {
 }
 
 export function createGarment(item: StylistItem): Garment {
-  const nameTraits = TRAITS_BY_NAME_PATTERN.filter(([pattern]) => pattern.test(item.name));
-  const traits = [
-    TRAITS_BY_TYPE[getGarmentType(item)],
-    getSeasonTraits(item),
-    getOccasionTraits(item),
-    ...nameTraits.map(([, changes]) => changes),
-  ].reduce(mergeTraits, DEFAULT_TRAITS);
-  return { ...item, ...traits, slot: getSlot(item) };
+  // This runs for every item on every message, and one object literal is far faster than spreading.
+  const { id, name, category, garmentType, colors, seasons, occasions, wearCount, lastWorn } = item;
+  const garment: Garment = {
+    id,
+    name,
+    category,
+    garmentType,
+    colors,
+    seasons,
+    occasions,
+    wearCount,
+    lastWorn,
+    slot: getSlot(item),
+    warmth: 0,
+    formality: 2,
+    rainRating: 0,
+    minTemperature: -Infinity,
+    maxTemperature: Infinity,
+  };
+  applyTraits(garment, TRAITS_BY_TYPE[getGarmentType(item)]);
+  applyTraits(garment, getSeasonTraits(item));
+  applyTraits(garment, getOccasionTraits(item));
+  for (const [pattern, traits] of TRAITS_BY_NAME_PATTERN) {
+    if (pattern.test(name)) applyTraits(garment, traits);
+  }
+  return garment;
 }
 
 export function isRightForTemperature(garment: Garment, tempMax: number): boolean {

@@ -1,5 +1,12 @@
 import { isRightForTemperature, isSameSlot, type Garment, type Slot } from './garment.ts';
-import { scoreCombination, scoreGarment, scorePair, scoreWarmth, type OutfitCriteria } from './scoring.ts';
+import {
+  scoreCombination,
+  scoreGarment,
+  scoreLayering,
+  scorePair,
+  scoreWarmth,
+  type OutfitCriteria,
+} from './scoring.ts';
 
 /** Only the best garments of each slot are combined, so the search does not grow with the closet. */
 const SHORTLIST_LENGTH = 5;
@@ -42,16 +49,12 @@ function combineOptions(...optionLists: Option[][]): Option[] {
 function scoreOutfit(outfit: Option, criteria: OutfitCriteria): number {
   const garments = outfit.map(({ garment }) => garment);
   const meanScore = outfit.reduce((sum, { score }) => sum + score, 0) / outfit.length;
-  return meanScore * 1.5 + scoreCombination(garments) + scoreWarmth(garments, criteria);
-}
-
-function isLayeredSensibly(garments: Garment[]): boolean {
-  const hasMidLayer = garments.some(({ slot }) => slot === 'midLayer');
-  const hasHeavyTop = garments.some(
-    ({ garmentType }) => garmentType === 'sweater' || garmentType === 'hoodie',
+  return (
+    meanScore * 1.5 +
+    scoreCombination(garments) +
+    scoreWarmth(garments, criteria) +
+    scoreLayering(garments, criteria)
   );
-  const hasBlazer = garments.some(({ garmentType }) => garmentType === 'blazer');
-  return !(hasMidLayer && (hasHeavyTop || hasBlazer));
 }
 
 /**
@@ -107,11 +110,10 @@ export function rankOutfits(
     ...requiredExtras.map((options) => options.slice(0, 1)),
   )
     .filter((outfit) => outfit.length > 0)
-    .map((outfit) => {
-      const outfitGarments = outfit.map(({ garment }) => garment);
-      const layeringPenalty = isLayeredSensibly(outfitGarments) ? 0 : 5;
-      return { garments: outfitGarments, score: scoreOutfit(outfit, criteria) - layeringPenalty };
-    })
+    .map((outfit) => ({
+      garments: outfit.map(({ garment }) => garment),
+      score: scoreOutfit(outfit, criteria),
+    }))
     .sort((first, second) => second.score - first.score)
     .map((outfit) => outfit.garments);
 }

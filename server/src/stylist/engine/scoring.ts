@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { crc32 } from 'node:zlib';
 import type { Color, Occasion, Season } from '../../items/vocabulary.ts';
 import { getColorHarmony } from './colorHarmony.ts';
 import { sumWarmth, type Garment } from './garment.ts';
@@ -32,6 +32,8 @@ export type OutfitCriteria = {
 const EVERYDAY_FORMALITY = 1.8;
 const MILD_DAY_WARMTH = 6;
 const BARE_LEGS_MIN_TEMPERATURE = 10;
+const LONG_SLEEVE_MIN_WARMTH = 1.5;
+const THIN_TOP_COLD_TEMPERATURE = 12;
 const DAY_MS = 86_400_000;
 
 /** Both arguments are calendar dates, which `Date.parse` reads as midnight UTC. */
@@ -87,12 +89,7 @@ function scoreRotation({ lastWorn }: Garment, today: string): number {
 
 /** A stable value from 0 to 1, so that equally good garments take turns even when no wear is logged. */
 function getDailyVariation(garmentId: string, today: string): number {
-  return (
-    createHash('sha1')
-      .update(garmentId + today)
-      .digest()
-      .readUInt8() / 255
-  );
+  return (crc32(garmentId + today) % 101) / 100;
 }
 
 /** How well one garment suits the day, regardless of the rest of the outfit. */
@@ -138,6 +135,20 @@ export function scoreCombination(garments: Garment[]): number {
 export function scoreWarmth(garments: Garment[], criteria: OutfitCriteria): number {
   const warmthGap = Math.abs(sumWarmth(garments) - getTargetWarmth(criteria));
   return -warmthGap * (0.4 + warmthGap * 0.12);
+}
+
+/** The summed warmth alone would accept a T-shirt under a puffer, or a cardigan over a sweater. */
+export function scoreLayering(garments: Garment[], { conditions, dressCode }: OutfitCriteria): number {
+  const top = garments.find(({ slot }) => slot === 'top');
+  const outerwear = garments.find(({ slot }) => slot === 'outerwear');
+  const hasMidLayer = garments.some(({ slot }) => slot === 'midLayer');
+
+  const isBulky =
+    top?.garmentType === 'sweater' || top?.garmentType === 'hoodie' || outerwear?.garmentType === 'blazer';
+  const isThin = top !== undefined && top.warmth < LONG_SLEEVE_MIN_WARMTH && dressCode?.occasion !== 'sport';
+  const isColdIndoors = isThin && !hasMidLayer && conditions.tempMax <= THIN_TOP_COLD_TEMPERATURE;
+  const rainProtection = conditions.precipitation === 'rain' ? (outerwear?.rainRating ?? 0) : 0;
+  return (hasMidLayer && isBulky ? -5 : 0) + (isColdIndoors ? -2 : 0) + rainProtection * 0.4;
 }
 
 /** Whether `garment` is far too casual or too dressy for `dressCode`, and not tagged for it. */

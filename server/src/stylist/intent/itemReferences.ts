@@ -17,7 +17,7 @@ const POSSESSIVE_WORDS = ['my', 'the', 'these', 'those'];
 
 export type ClosetIndex = {
   garments: Garment[];
-  garmentsByName: Map<string, Garment[]>;
+  garmentsByName: Map<string, Set<Garment>>;
   garmentsByNameWord: Map<string, Set<Garment>>;
 };
 
@@ -35,18 +35,18 @@ export type ItemReference = {
 /** A reference, with the indexes of its first word and of the word after it. */
 export type LocatedReference = ItemReference & { startIndex: number; endIndex: number };
 
+function addToIndex(garmentsByKey: Map<string, Set<Garment>>, key: string, garment: Garment): void {
+  const garments = garmentsByKey.get(key);
+  if (garments === undefined) garmentsByKey.set(key, new Set([garment]));
+  else garments.add(garment);
+}
+
 export function createClosetIndex(garments: Garment[]): ClosetIndex {
   const index: ClosetIndex = { garments, garmentsByName: new Map(), garmentsByNameWord: new Map() };
   for (const garment of garments) {
     const words = splitIntoWords(garment.name);
-    const name = words.join(' ');
-    index.garmentsByName.set(name, [...(index.garmentsByName.get(name) ?? []), garment]);
-    for (const word of words) {
-      index.garmentsByNameWord.set(
-        word,
-        (index.garmentsByNameWord.get(word) ?? new Set<Garment>()).add(garment),
-      );
-    }
+    addToIndex(index.garmentsByName, words.join(' '), garment);
+    for (const word of words) addToIndex(index.garmentsByNameWord, word, garment);
   }
   return index;
 }
@@ -133,8 +133,8 @@ function findFullName(words: string[], endIndex: number, index: ClosetIndex): Lo
     startIndex++
   ) {
     const nameWords = words.slice(startIndex, endIndex);
-    const matches = index.garmentsByName.get(nameWords.join(' '));
-    if (matches === undefined || isModifier(words[startIndex - 1], index)) continue;
+    const matches = [...(index.garmentsByName.get(nameWords.join(' ')) ?? [])];
+    if (matches.length === 0 || isModifier(words[startIndex - 1], index)) continue;
     const { term, colors, looseMatches } = resolveDescription(
       nameWords.slice(0, -1),
       nameWords.slice(-1),

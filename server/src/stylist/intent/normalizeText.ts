@@ -1,8 +1,7 @@
 /** Stands for any punctuation that ends a clause. */
 export const CLAUSE_BREAK = '/';
 
-const REPLACEMENTS: [RegExp, string][] = [
-  [/\p{Mark}/gu, ''],
+const SENTENCE_REPLACEMENTS: [RegExp, string][] = [
   [/[’‘`]/g, "'"],
   [/\b(can'?t|cannot)\b/g, 'can not'],
   [/\bwon'?t\b/g, 'will not'],
@@ -14,22 +13,23 @@ const REPLACEMENTS: [RegExp, string][] = [
   [/'ll\b/g, ' will'],
   [/'re\b/g, ' are'],
   [/'d\b/g, ' would'],
-  [/'/g, ''],
   [/\bw\/o\b/g, ' without '],
   [/\bw\//g, ' with '],
-  [/[&+]/g, ' and '],
   [/(^|\s)[-−–](?=\d)/g, ' minus '],
   [/(\d)[.,]\d\b/g, '$1'],
   [/[°º]/g, ' degrees '],
   [/(\d)([cf]|deg|degrees)\b/g, '$1 $2'],
   [/(\p{Letter})\1{2,}/gu, '$1$1'],
-  [/[^\p{Letter}\p{Number},.;:!?—]+/gu, ' '],
-  [/[,.;:!?—]+/g, ` ${CLAUSE_BREAK} `],
   [/\b(i|to) (where|ware|were|wer|war)\b(?! (to|going))/g, '$1 wear'],
 ];
 
+const WORD_PATTERN = /[\p{Letter}\p{Number}]+|[&+]|[,.;:!?—]+/gu;
+const PUNCTUATION_PATTERN = /^[,.;:!?—]/;
+
 const SHORTHAND = new Map(
   Object.entries({
+    '&': 'and',
+    '+': 'and',
     '2day': 'today',
     '2moro': 'tomorrow',
     '2morrow': 'tomorrow',
@@ -68,14 +68,27 @@ const SHORTHAND = new Map(
   }),
 );
 
-/** Lowercase words without accents, contractions or shorthand, with `CLAUSE_BREAK` between clauses. */
+/** Lowercase words without accents, apostrophes or shorthand, with `CLAUSE_BREAK` between clauses. */
 export function splitIntoWords(text: string): string[] {
-  const words = REPLACEMENTS.reduce(
-    (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    text.normalize('NFD').toLowerCase(),
-  )
-    .split(' ')
-    .filter((word) => word !== '')
-    .flatMap((word) => SHORTHAND.get(word)?.split(' ') ?? word);
-  return words.slice(0, words.findLastIndex((word) => word !== CLAUSE_BREAK) + 1);
+  const plainText = text
+    .normalize('NFD')
+    .toLowerCase()
+    .replace(/[\p{Mark}'’]/gu, '');
+  const words: string[] = [];
+  for (const token of plainText.match(WORD_PATTERN) ?? []) {
+    if (PUNCTUATION_PATTERN.test(token)) words.push(CLAUSE_BREAK);
+    else words.push(...(SHORTHAND.get(token)?.split(' ') ?? [token]));
+  }
+  while (words.at(-1) === CLAUSE_BREAK) words.pop();
+  return words;
+}
+
+/** Like `splitIntoWords`, and also spells out contractions and temperatures, which item names do not have. */
+export function splitSentenceIntoWords(sentence: string): string[] {
+  return splitIntoWords(
+    SENTENCE_REPLACEMENTS.reduce(
+      (text, [pattern, replacement]) => text.replace(pattern, replacement),
+      sentence.toLowerCase(),
+    ),
+  );
 }

@@ -8,7 +8,7 @@ import {
   type LocatedReference,
 } from './itemReferences.ts';
 import { findKeywordValue, hasKeyword, replaceKeywords } from './keywords.ts';
-import { splitIntoWords } from './normalizeText.ts';
+import { splitSentenceIntoWords } from './normalizeText.ts';
 import { parseDetails } from './parseDetails.ts';
 import { correctSpelling } from './spelling.ts';
 import { KEYWORD_VOCABULARY } from './vocabulary.ts';
@@ -111,8 +111,10 @@ function parseOutfitRequest(text: string, details: OutfitDetails): Intent | unde
 
 export function parseIntent(question: string, context: ParserContext): Intent {
   const { closetIndex, subject } = context;
-  const vocabularies = [KEYWORD_VOCABULARY, new Set(closetIndex.garmentsByNameWord.keys())];
-  const words = replaceIdioms(splitIntoWords(question).map((word) => correctSpelling(word, vocabularies)));
+  const vocabularies = [KEYWORD_VOCABULARY, closetIndex.garmentsByNameWord];
+  const words = replaceIdioms(
+    splitSentenceIntoWords(question).map((word) => correctSpelling(word, vocabularies)),
+  );
   const references = findItemReferences(words, closetIndex);
   const text = maskReferences(words, references);
 
