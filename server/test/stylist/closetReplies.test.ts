@@ -13,6 +13,20 @@ describe('a question about an item', () => {
     expect(reply.text).toMatch(/^The green skirt goes well with/);
   });
 
+  it('answers with shoes when the question asks which shoes', async () => {
+    const reply = await startConversation()('What shoes go with the green skirt?');
+
+    expect(reply.text).toMatch(
+      /^The green skirt goes well with the \w+ (boots|loafers|heels|sandals|sneakers)\./,
+    );
+  });
+
+  it('pairs sportswear with sportswear', async () => {
+    const reply = await startConversation()('What goes with my leggings?');
+
+    expect(reply.itemNames).toEqual(expect.arrayContaining(['Running top', 'White sneakers']));
+  });
+
   it('tells two items of the same name apart by itemId, also in a follow-up', async () => {
     const items = [...ITEMS, createStylistItem('Black pants', 'pants', 'black', { id: 'second pair' })];
     const ask = startConversation({ items });

@@ -2,7 +2,7 @@ import { NEUTRAL_COLORS } from '../engine/colorHarmony.ts';
 import { finishOutfit } from '../engine/finishOutfit.ts';
 import { isRightForTemperature, isSameSlot, type Garment } from '../engine/garment.ts';
 import { rankOutfits, type Requirements } from '../engine/rankOutfits.ts';
-import { scoreGarment, type OutfitCriteria } from '../engine/scoring.ts';
+import { isSpecialPurpose, scoreGarment, type DressCode, type OutfitCriteria } from '../engine/scoring.ts';
 import type { Adjustment } from '../intent/intent.ts';
 import type { StylistContext } from '../stylist.ts';
 import type { OutfitRequest } from './outfitRequest.ts';
@@ -45,6 +45,14 @@ function countSteps(adjustments: Adjustment[], increase: Adjustment, decrease: A
   );
 }
 
+/** Asking about running leggings implies a workout. */
+function getImpliedDressCode({ included }: OutfitRequest): DressCode | null {
+  const [garment] =
+    included.find(({ matches }) => matches.length > 0 && matches.every(isSpecialPurpose))?.matches ?? [];
+  const occasion = garment?.occasions[0];
+  return garment === undefined || occasion === undefined ? null : { occasion, formality: garment.formality };
+}
+
 export function createCriteria(
   request: OutfitRequest,
   outlook: Outlook,
@@ -68,7 +76,7 @@ export function createCriteria(
     today,
     conditions: outlook,
     season: outlook.season,
-    dressCode: event,
+    dressCode: event ?? getImpliedDressCode(request),
     warmthOffset: countSteps(adjustments, 'warmer', 'cooler') * WARMTH_STEP,
     formalityOffset: countSteps(adjustments, 'dressier', 'moreCasual') * FORMALITY_STEP,
     scoreOffsets,

@@ -57,22 +57,28 @@ function scoreSeason({ seasons }: Garment, season: Season): number {
   return seasons.includes(season) ? 0.3 : -1;
 }
 
+/** Whether `garment` is tagged for nothing but sport or formal events. */
+export function isSpecialPurpose({ occasions }: Garment): boolean {
+  return occasions.length > 0 && occasions.every((occasion) => occasion === 'sport' || occasion === 'formal');
+}
+
 function scoreOccasion(garment: Garment, criteria: OutfitCriteria): number {
   const { dressCode, formalityOffset } = criteria;
   const formalityGap = Math.abs(garment.formality - getTargetFormality(criteria));
   if (dressCode === null) {
-    const isSpecialPurpose =
-      garment.occasions.length > 0 &&
-      garment.occasions.every((occasion) => occasion === 'sport' || occasion === 'formal');
-    return -formalityGap * (formalityOffset === 0 ? 0.4 : 1.5) - (isSpecialPurpose ? 1.5 : 0);
+    return -formalityGap * (formalityOffset === 0 ? 0.4 : 1.5) - (isSpecialPurpose(garment) ? 1.5 : 0);
   }
 
+  const isTagged = garment.occasions.includes(dressCode.occasion);
+  // A dress kept for formal events has few other chances, so it comes before office separates.
+  const isOccasionDress = isTagged && garment.slot === 'dress' && dressCode.occasion === 'formal';
   const [color] = garment.colors;
   const isPreferredColor = color !== undefined && dressCode.preferredColors?.includes(color);
   const isAvoidedColor =
     color !== undefined && garment.slot === 'dress' && dressCode.avoidedColors?.includes(color);
   return (
-    (garment.occasions.includes(dressCode.occasion) ? 2 : 0) +
+    (isTagged ? 2 : 0) +
+    (isOccasionDress ? 3 : 0) +
     (isPreferredColor ? 5 : 0) -
     (isAvoidedColor ? 12 : 0) -
     formalityGap * 1.5

@@ -2,6 +2,7 @@ import { COLORS, type Color } from '../../items/vocabulary.ts';
 import { createRepetitionOffsets, type Conversation } from '../conversation/conversation.ts';
 import { createRequest } from '../conversation/outfitRequest.ts';
 import { planOutfit, type PlannedOutfit } from '../conversation/planOutfit.ts';
+import { isBaseGarment } from '../engine/closetGaps.ts';
 import { getColorHarmony, HARMONY } from '../engine/colorHarmony.ts';
 import type { Garment } from '../engine/garment.ts';
 import { isOuterwearNeeded } from '../engine/rankOutfits.ts';
@@ -23,21 +24,36 @@ import { describeUnmatchedReference, presentOutfit } from './outfit.ts';
 
 const RAIN_SENSITIVE_MAX_RATING = -1.5;
 
-function presentPairing(plan: PlannedOutfit, conversation: Conversation, preface?: string): StylistReply {
-  const { outfit, requestedGarments, request } = plan;
-  const [anchor] = requestedGarments;
-  const partners = outfit.filter((garment) => !requestedGarments.includes(garment));
-  if (anchor === undefined) return presentOutfit(plan, conversation, preface);
+/** In "What shoes go with the dress?", the shoes are the answer and only the dress is the subject. */
+function findAnswerGarments({ request: { included }, requestedGarments }: PlannedOutfit): Garment[] {
+  const openReferences = included.filter(
+    ({ term, matches }) => matches.length > 1 && (term?.types.length ?? 0) > 1,
+  );
+  if (openReferences.length === included.length) return [];
+  return requestedGarments.filter((garment) =>
+    openReferences.some(({ matches }) => matches.includes(garment)),
+  );
+}
 
-  const mainPartners = partners.filter(({ slot }) => ['top', 'bottom', 'dress', 'shoes'].includes(slot));
-  const verb = requestedGarments.length > 1 ? 'go' : inflect(anchor, 'goes', 'go');
+function presentPairing(plan: PlannedOutfit, conversation: Conversation, preface?: string): StylistReply {
+  const { outfit, request } = plan;
+  const answerGarments = findAnswerGarments(plan);
+  const subjects = plan.requestedGarments.filter((garment) => !answerGarments.includes(garment));
+  const [subject] = subjects;
+  if (subject === undefined) return presentOutfit(plan, conversation, preface);
+
+  const otherGarments = outfit.filter((garment) => !subjects.includes(garment));
+  const partners = [answerGarments, otherGarments.filter(isBaseGarment), otherGarments].find(
+    (garments) => garments.length > 0,
+  );
+  const verb = subjects.length > 1 ? 'go' : inflect(subject, 'goes', 'go');
   const occasion = request.event === null ? '' : `For ${request.event.label}, `;
   const text = joinSentences(
     preface,
-    partners.length > 0
-      ? `${occasion}${formatGarments(requestedGarments)} ${verb} well with ${formatGarments(mainPartners.length > 0 ? mainPartners : partners)}.`
-      : requestedGarments.length === 1 && `I have nothing to pair with ${formatGarment(anchor)}.`,
-    preface === undefined && describeColors(outfit, anchor),
+    partners !== undefined
+      ? `${occasion}${formatGarments(subjects)} ${verb} well with ${formatGarments(partners)}.`
+      : subjects.length === 1 && `I have nothing to pair with ${formatGarment(subject)}.`,
+    preface === undefined && describeColors([subject, ...(partners ?? [])], subject),
     describeUnseasonable(plan, conversation) ??
       describeDressCode(plan) ??
       pickFreshReason(conversation, describeRotation(outfit, conversation.today)),

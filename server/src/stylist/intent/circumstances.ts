@@ -50,9 +50,10 @@ export const TEMPERATURE_RANGES = createKeywordTable<[number, number]>([
   ['chilly, nippy, brisk, crisp, cool (out|outside|day|weather|evening|morning)', [7, 13]],
   ['mild', [14, 20]],
   [
-    'warm (out|outside|day|weather|evening|and sunny), (it is|it will be|going to be|if it|it get) * warm, balmy, beach, pool',
+    'warm (out|outside|day|weather|evening|and sunny), (it is|it will be|going to be|if it|it get) * warm, balmy',
     [22, 28],
   ],
+  ['beach, pool', [22, 38]],
 ]);
 
 export const PRECIPITATION = createKeywordTable<Conditions['precipitation']>([

@@ -1,5 +1,6 @@
 import { LIMITS } from '../../limits.ts';
 import type { PlannedOutfit, Wardrobe } from '../conversation/planOutfit.ts';
+import { isBaseGarment } from '../engine/closetGaps.ts';
 import { getColorHarmony, HARMONY } from '../engine/colorHarmony.ts';
 import { isRightForTemperature, type Garment, type Slot } from '../engine/garment.ts';
 import { findMissingSlots } from '../engine/rankOutfits.ts';
@@ -86,7 +87,7 @@ export function describeDressCode({
   requestedGarments,
 }: PlannedOutfit): string | undefined {
   if (event === null) return undefined;
-  const mainGarments = outfit.filter(({ slot }) => ['top', 'bottom', 'dress', 'shoes'].includes(slot));
+  const mainGarments = outfit.filter(isBaseGarment);
   const mismatches = mainGarments.filter((garment) => isAgainstDressCode(garment, event));
   const [mismatch] = mismatches;
   if (mismatch !== undefined) {
