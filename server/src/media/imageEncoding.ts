@@ -18,7 +18,7 @@ function resizeToFit(image: Sharp, sidePixels: number): Sharp {
 
 /**
  * Encodes an image upright, in 8-bit sRGB and without metadata: as WebP if it has alpha, otherwise as JPEG.
- * Encoder effort is low, because it delays the review card and saves only a few percent of the size.
+ * WebP's effort is 0, because the next level takes three times as long for a cutout and saves under a tenth.
  */
 export async function encodeImage(
   source: Sharp,
@@ -31,11 +31,11 @@ export async function encodeImage(
     .toColorspace('srgb');
   const fullImage = resizeToFit(image, LIMITS.imageSidePixels);
   const encoder = hasAlpha
-    ? fullImage.webp({ quality: 88, effort: 1 })
+    ? fullImage.webp({ quality: 88, effort: 0 })
     : fullImage.jpeg({ quality: 88, optimizeCoding: false });
   const [{ data, info }, thumbnail] = await Promise.all([
     encoder.toBuffer({ resolveWithObject: true }),
-    resizeToFit(image, THUMBNAIL_SIDE_PIXELS).webp({ quality: 82, effort: 1 }).toBuffer(),
+    resizeToFit(image, THUMBNAIL_SIDE_PIXELS).webp({ quality: 82, effort: 0 }).toBuffer(),
   ]);
   const contentType = hasAlpha ? 'image/webp' : 'image/jpeg';
   return { data, thumbnail, contentType, width: info.width, height: info.height };
