@@ -43,6 +43,7 @@ it('switches to Fahrenheit', async () => {
 
   await pressButton(/^Weather/);
   await pressCheckbox('Fahrenheit (°F)');
+  await pressButton('Done');
 
   expect(screen.getByText('46°F / 37°')).toBeOnTheScreen();
 });
