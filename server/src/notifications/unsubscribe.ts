@@ -1,5 +1,6 @@
 import type { AppDependencies } from '../dependencies.ts';
 import { updateRecord } from '../sync/recordRepository.ts';
+import { saveFieldTimes } from '../sync/syncStateRepository.ts';
 import { withUserLock } from '../sync/userTransaction.ts';
 import { findEmailSubscription, type Subscription } from './notificationRepository.ts';
 
@@ -11,8 +12,11 @@ export async function unsubscribeFromEmail(
   const subscription = await findEmailSubscription(dependencies.pool, unsubscribeToken);
   if (!subscription) return null;
 
-  await withUserLock(dependencies, subscription.userId, (transaction) =>
-    updateRecord(transaction, 'notificationPref', subscription.prefId, { email: false }),
-  );
+  const { userId, prefId } = subscription;
+  await withUserLock(dependencies, userId, async (transaction) => {
+    await updateRecord(transaction, 'notificationPref', prefId, { email: false });
+    // An earlier edit that a device has not sent yet must not turn email back on.
+    await saveFieldTimes(transaction, 'notificationPref', prefId, ['email'], transaction.now);
+  });
   return { ...subscription, isEnabled: false };
 }

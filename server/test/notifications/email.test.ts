@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { enqueueNotification } from '../../src/notifications/delivery.ts';
-import { pullRecords } from '../support/apiCalls.ts';
+import { createUpsert, pullRecords, pushEdit } from '../support/apiCalls.ts';
 import {
   createTestServer,
   createTestUser,
@@ -72,6 +72,16 @@ describe('the unsubscribe link', () => {
     await anonymousClient.post(unsubscribePath).type('form').send('List-Unsubscribe=One-Click').expect(200);
 
     expect(await getWeeklyPref(user)).toMatchObject({ email: false, push: true });
+  });
+
+  it('is not undone by an earlier edit that arrives later', async () => {
+    const { user, anonymousClient, unsubscribePath } = await sendReminderEmail();
+    const { id } = (await getWeeklyPref(user))!;
+    await anonymousClient.post(unsubscribePath).expect(200);
+
+    await pushEdit(user, createUpsert('notificationPref', id, { email: true }, '2020-01-01T00:00:00Z'));
+
+    expect(await getWeeklyPref(user)).toMatchObject({ email: false });
   });
 
   it('shows "Link expired" for an unknown token', async () => {
