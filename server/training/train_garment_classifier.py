@@ -72,7 +72,7 @@ def train_network(data_directory: Path, checkpoint_path: Path, epoch_count: int)
         start_time, total_loss = time.monotonic(), 0.0
         size = LOW_RESOLUTION_SIZE if epoch < LOW_RESOLUTION_FRACTION * epoch_count else INPUT_SIZE
         samples = torch.multinomial(sample_weights, step_count * BATCH_SIZE, replacement=True)
-        for step, batch in enumerate(samples.split(BATCH_SIZE)):
+        for step, batch in enumerate(samples.view(step_count, BATCH_SIZE)):
             progress = (epoch + (step + 1) / step_count) / epoch_count
             rate_factor = min(progress / WARMUP_FRACTION, 1 - progress)
             logits = network(augment_images(images[batch] / 255, size))

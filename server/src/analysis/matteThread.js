@@ -1,5 +1,6 @@
 // onnxruntime-node blocks the thread that calls it. ISNet runs here so that the worker process can encode
 // one photo while the next is in the model. This file is JavaScript because tsx does not load in threads.
+import { Buffer } from 'node:buffer';
 import { readFileSync } from 'node:fs';
 import { parentPort, workerData } from 'node:worker_threads';
 import { InferenceSession, Tensor } from 'onnxruntime-node';
