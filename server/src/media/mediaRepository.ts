@@ -17,6 +17,13 @@ export type Media = {
 const SELECT_LIST = `key, user_id as "userId", media_type as "mediaType", content_type as "contentType",
   width, height, content_hash as "contentHash"`;
 
+/** Every column that holds a media key, as rows of (user_id, key). */
+const MEDIA_REFERENCES = `
+  select user_id, unnest(array[original_image_key, cutout_image_key, full_body_image_key]) as key from items
+  union select user_id, collage_image_key from outfits
+  union select user_id, image_key from person_photos
+  union select user_id, unnest(array[person_image_key, result_image_key]) from try_on_jobs`;
+
 export async function findMedia(database: Database, userId: string, key: string): Promise<Media | null> {
   const { rows } = await database.query<Media>(
     `select ${SELECT_LIST} from media where user_id = $1 and key = $2 and is_stored`,
@@ -85,15 +92,10 @@ export async function setMediaType(database: Database, key: string, mediaType: M
   await database.query('update media set media_type = $2 where key = $1', [key, mediaType]);
 }
 
-/** Brings `unreferenced_since` up to date with every column that holds a media key. */
+/** Brings `unreferenced_since` up to date for every image. */
 export async function markUnreferencedMedia(database: Database, now: Date): Promise<void> {
   await database.query(
-    `with referenced as (
-       select unnest(array[original_image_key, cutout_image_key, full_body_image_key]) as key from items
-       union select collage_image_key from outfits
-       union select image_key from person_photos
-       union select unnest(array[person_image_key, result_image_key]) from try_on_jobs
-     ), changed as (
+    `with referenced as (${MEDIA_REFERENCES}), changed as (
        select media.key, referenced.key is not null as is_referenced
        from media left join referenced using (key)
        where (referenced.key is null) = (media.unreferenced_since is null)
@@ -101,6 +103,21 @@ export async function markUnreferencedMedia(database: Database, now: Date): Prom
      update media set unreferenced_since = case when is_referenced then null else $1::timestamptz end
      from changed where media.key = changed.key`,
     [now],
+  );
+}
+
+/** From now on the image cannot be downloaded, exported or used. Cleanup deletes its files when they are due. */
+export async function retireMediaIfUnreferenced(
+  database: Database,
+  userId: string,
+  key: string,
+  now: Date,
+): Promise<void> {
+  await database.query(
+    `update media set is_stored = false, unreferenced_since = $3
+     where user_id = $1 and key = $2
+       and not exists (select from (${MEDIA_REFERENCES}) as referenced where user_id = $1 and key = $2)`,
+    [userId, key, now],
   );
 }
 

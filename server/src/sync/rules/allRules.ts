@@ -1,14 +1,13 @@
-import { referenceMedia } from '../../media/mediaRepository.ts';
 import { roundCoordinate } from '../../weather/forecast.ts';
-import { deleteRecord, insertRecord, updateRecord } from '../recordRepository.ts';
+import { deleteRecord, updateRecord } from '../recordRepository.ts';
 import type { Entity } from '../recordSchemas.ts';
-import { WRITABLE_FIELD_SCHEMAS } from '../writableFieldSchemas.ts';
 import { createCalendarEntryRules } from './calendarEntryRules.ts';
 import { closetRules } from './closetRules.ts';
 import type { EditRules } from './editRules.ts';
 import { itemRules } from './itemRules.ts';
 import { labelRules } from './labelRules.ts';
 import { outfitRules } from './outfitRules.ts';
+import { personPhotoRules, tryOnJobRules } from './tryOnRules.ts';
 
 const userRules: EditRules<'user'> = {
   async update(transaction, { id }, fields, updatedAt) {
@@ -16,21 +15,6 @@ const userRules: EditRules<'user'> = {
     const lon = fields.lon && roundCoordinate(fields.lon);
     await updateRecord(transaction, 'user', id, { ...fields, lat, lon, updatedAt });
   },
-};
-
-const personPhotoRules: EditRules<'personPhoto'> = {
-  async create(transaction, id, fields, createdAt) {
-    const { imageKey } = WRITABLE_FIELD_SCHEMAS.personPhoto.parse(fields);
-    await referenceMedia(transaction.client, transaction.userId, imageKey, ['person']);
-    await insertRecord(transaction, 'personPhoto', id, { imageKey, createdAt });
-  },
-
-  async update(transaction, { id }, { imageKey }, updatedAt) {
-    if (imageKey) await referenceMedia(transaction.client, transaction.userId, imageKey, ['person']);
-    await updateRecord(transaction, 'personPhoto', id, { imageKey, updatedAt });
-  },
-
-  delete: (transaction, { id }) => deleteRecord(transaction, 'personPhoto', id),
 };
 
 const notificationPrefRules: EditRules<'notificationPref'> = {
@@ -51,5 +35,5 @@ export const RULES_BY_ENTITY: { [E in Entity]: EditRules<E> } = {
   notificationPref: notificationPrefRules,
   shareLink: {},
   chatMessage: { delete: (transaction, { id }) => deleteRecord(transaction, 'chatMessage', id) },
-  tryOnJob: { delete: (transaction, { id }) => deleteRecord(transaction, 'tryOnJob', id) },
+  tryOnJob: tryOnJobRules,
 };
