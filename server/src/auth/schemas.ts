@@ -13,7 +13,9 @@ export const openLinkQuerySchema = z.object({ token: signInTokenSchema });
 
 export const verifyRequestSchema = z.object({
   token: signInTokenSchema,
-  timeZone: timeZoneSchema,
+  timeZone: timeZoneSchema
+    .optional()
+    .describe('Without it, the account keeps its time zone, or starts in UTC.'),
   currency: userSchema.shape.currency.optional().describe('The default for a new account.'),
   units: userSchema.shape.units.optional().describe('The default for a new account.'),
 });

@@ -70,7 +70,7 @@ export function verifySignInToken(
 
     const { timeZone } = preferences;
     let user = await findOrCreateUser(client, { email, ...preferences }, now);
-    if (user.timeZone !== timeZone) {
+    if (timeZone && timeZone !== user.timeZone) {
       user = await lockUser(client, user.id, now, (transaction) =>
         updateRecord(transaction, 'user', transaction.userId, { timeZone }),
       );

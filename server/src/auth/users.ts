@@ -8,7 +8,7 @@ import { lockUser, type UserTransaction } from '../sync/userTransaction.ts';
 
 type User = EntityRecord<'user'>;
 
-export type NewUser = Pick<User, 'email' | 'timeZone'> & Partial<Pick<User, 'currency' | 'units'>>;
+export type NewUser = Pick<User, 'email'> & Partial<Pick<User, 'timeZone' | 'currency' | 'units'>>;
 
 export async function findUserIdByEmail(database: Database, email: string): Promise<string | null> {
   const { rows } = await database.query<{ id: string }>(
@@ -32,7 +32,7 @@ async function insertInitialRecords(transaction: UserTransaction): Promise<void>
 
 /** Returns the address's account, which is created on its first sign-in. `client` is in a transaction. */
 export async function findOrCreateUser(client: pg.PoolClient, newUser: NewUser, now: Date): Promise<User> {
-  const { email, timeZone, currency = 'USD', units = 'C' } = newUser;
+  const { email, timeZone = 'UTC', currency = 'USD', units = 'C' } = newUser;
   const newUserId = randomUUID();
   await client.query(
     `insert into users (id, email, units, location_mode, time_zone, currency, created_at, updated_at)

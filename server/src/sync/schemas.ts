@@ -32,7 +32,7 @@ export const editSchema = z
     entity: entitySchema,
     id: idSchema,
     operation: z.enum(['upsert', 'delete']),
-    fields: z.record(z.string(), z.unknown()).optional().describe('Any of the entity’s WritableFields.'),
+    fields: z.record(z.string(), z.unknown()).nullish().describe('Any of the entity’s WritableFields.'),
     updatedAt: timestampSchema,
   })
   .meta({ id: 'Edit' });

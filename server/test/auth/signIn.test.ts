@@ -129,6 +129,20 @@ describe('POST /auth/verify', () => {
     });
   });
 
+  it('creates an account in UTC when the request has no time zone', async () => {
+    const { body } = await verifyToken(await requestToken(), { timeZone: undefined });
+
+    expect(body.user.timeZone).toBe('UTC');
+  });
+
+  it('keeps the account’s time zone when the request has none', async () => {
+    await verifyToken(await requestToken());
+
+    const { body } = await verifyToken(await requestToken(), { timeZone: undefined });
+
+    expect(body.user.timeZone).toBe('Europe/Paris');
+  });
+
   it('creates "My Closet" on the first sign-in only', async () => {
     await verifyToken(await requestToken());
     const { body } = await verifyToken(await requestToken());

@@ -44,6 +44,22 @@ describe('wear logs', () => {
     expect(await pullRecords(user, 'wearLog')).toMatchObject([{ itemIds: [id] }]);
   });
 
+  it('take the items and the name of their outfit by default', async () => {
+    const { id: outfitId, name, itemIds } = await createOutfit(user);
+
+    await pushEdit(user, createUpsert('wearLog', randomUUID(), { date: '2027-01-15', outfitId }));
+
+    expect(await pullRecords(user, 'wearLog')).toMatchObject([{ outfitName: name, itemIds }]);
+  });
+
+  it('are deleted by an edit whose fields are null', async () => {
+    const { id } = await createWearLog(user, { itemIds: [(await createItem(user)).id] });
+
+    await pushEdit(user, { ...createDeletion('wearLog', id), fields: null });
+
+    expect(await pullRecords(user, 'wearLog')).toEqual([]);
+  });
+
   it('accept an outfit and an item that another device has deleted', async () => {
     const { id: outfitId, itemIds } = await createOutfit(user);
     await pushEdits(user, createDeletion('outfit', outfitId), createDeletion('item', itemIds[0]!));

@@ -1,4 +1,4 @@
-import { deleteRecord, insertRecord, updateRecord } from '../recordRepository.ts';
+import { deleteRecord, findRecord, insertRecord, updateRecord } from '../recordRepository.ts';
 import { checkReferences } from '../references.ts';
 import type { UserTransaction } from '../userTransaction.ts';
 import { WRITABLE_FIELD_SCHEMAS } from '../writableFieldSchemas.ts';
@@ -18,9 +18,13 @@ async function checkEntryReferences(
 export function createCalendarEntryRules(entity: CalendarEntity): EditRules<CalendarEntity> {
   return {
     async create(transaction, id, fields, createdAt) {
+      const { client, userId } = transaction;
+      // An entry that names only its outfit takes the outfit's items and name as they are now.
+      const outfit = fields.outfitId ? await findRecord(client, userId, 'outfit', fields.outfitId) : null;
       const entry = WRITABLE_FIELD_SCHEMAS[entity].parse({
         outfitId: null,
-        outfitName: null,
+        outfitName: outfit?.name ?? null,
+        itemIds: outfit?.itemIds,
         note: '',
         ...fields,
       });
