@@ -8,8 +8,10 @@ export async function listStylistItems(
   userId: string,
   closetId: string,
 ): Promise<StylistItem[]> {
+  // pg parses JSON several times faster than array literals.
   const { rows } = await database.query<StylistItem>(
-    `select id, name, category, garment_type as "garmentType", colors, seasons, occasions,
+    `select id, name, category, garment_type as "garmentType",
+            to_json(colors) as colors, to_json(seasons) as seasons, to_json(occasions) as occasions,
             coalesce(wear.wear_count, 0) as "wearCount", wear.last_worn as "lastWorn"
      from items
      left join (

@@ -1,4 +1,4 @@
-import type { Color } from '../../items/vocabulary.ts';
+import { COLORS, type Color } from '../../items/vocabulary.ts';
 
 export const NEUTRAL_COLORS: readonly Color[] = ['black', 'white', 'gray', 'cream', 'beige', 'brown', 'navy'];
 
@@ -31,10 +31,18 @@ function isVersatile(color: Color): boolean {
   return NEUTRAL_COLORS.includes(color) || color === 'blue' || color === 'olive';
 }
 
-/** One of the values of `HARMONY`. An unknown color counts as neutral. */
-export function getColorHarmony(first: Color | undefined, second: Color | undefined): number {
-  if (first === undefined || second === undefined) return HARMONY.neutral;
+function classifyPair(first: Color, second: Color): number {
   if (hasPair(CLASSIC_PAIRS, first, second)) return HARMONY.classic;
   if (hasPair(CLASHING_PAIRS, first, second)) return HARMONY.clashing;
   return isVersatile(first) || isVersatile(second) ? HARMONY.neutral : HARMONY.bold;
+}
+
+// Computed once, because ranking looks up tens of thousands of pairs.
+const HARMONY_BY_COLORS = new Map<Color | undefined, Map<Color | undefined, number>>(
+  COLORS.map((first) => [first, new Map(COLORS.map((second) => [second, classifyPair(first, second)]))]),
+);
+
+/** One of the values of `HARMONY`. An unknown color counts as neutral. */
+export function getColorHarmony(first: Color | undefined, second: Color | undefined): number {
+  return HARMONY_BY_COLORS.get(first)?.get(second) ?? HARMONY.neutral;
 }

@@ -126,14 +126,15 @@ export function scoreCombination(garments: Garment[]): number {
   let sum = 0;
   let pairCount = 0;
   let worstScore = 0;
-  garments.forEach((first, index) => {
-    for (const second of garments.slice(index + 1)) {
+  for (const first of garments) {
+    for (const second of garments) {
+      if (second === first) break;
       const score = scorePair(first, second);
       sum += score;
       pairCount += 1;
       worstScore = Math.min(worstScore, score);
     }
-  });
+  }
   return pairCount === 0 ? 0 : sum / pairCount + worstScore * 0.5;
 }
 

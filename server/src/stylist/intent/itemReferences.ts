@@ -13,6 +13,8 @@ import { splitIntoWords } from './normalizeText.ts';
 import { KEYWORD_VOCABULARY } from './vocabulary.ts';
 
 const MAX_NAME_WORD_COUNT = 16;
+/** Each reference is a pass over the closet, so a message that lists hundreds must not be read in full. */
+const MAX_REFERENCE_COUNT = 8;
 const POSSESSIVE_WORDS = ['my', 'the', 'these', 'those'];
 
 export type ClosetIndex = {
@@ -183,7 +185,7 @@ function isKeyword(word: string): boolean {
 /** The references in `words`, in order. English puts the garment word last, so the scan runs backward. */
 export function findItemReferences(words: string[], index: ClosetIndex): LocatedReference[] {
   const references: LocatedReference[] = [];
-  for (let endIndex = words.length; endIndex > 0;) {
+  for (let endIndex = words.length; endIndex > 0 && references.length < MAX_REFERENCE_COUNT;) {
     const reference = findFullName(words, endIndex, index) ?? findDescription(words, endIndex, index);
     if (reference !== null) references.unshift(reference);
     endIndex = reference?.startIndex ?? endIndex - 1;
