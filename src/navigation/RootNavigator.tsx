@@ -1,7 +1,7 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer, type NavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactElement, type Ref } from 'react';
+import { SheetProvider } from '../components/common/SheetProvider';
 import { CalendarEntryEditorScreen } from '../screens/calendar/CalendarEntryEditorScreen';
 import { CalendarSearchScreen } from '../screens/calendar/CalendarSearchScreen';
 import { ArchiveScreen } from '../screens/closet/ArchiveScreen';
@@ -36,7 +36,7 @@ export function RootNavigator({ navigationRef }: RootNavigatorProps): ReactEleme
   return (
     <NavigationContainer ref={navigationRef} theme={theme} linking={linking} onReady={() => setIsReady(true)}>
       {isReady && <NotificationLinkListener />}
-      <BottomSheetModalProvider>
+      <SheetProvider>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="Review" component={ReviewScreen} />
@@ -61,7 +61,7 @@ export function RootNavigator({ navigationRef }: RootNavigatorProps): ReactEleme
             <Stack.Screen name="CalendarEntryEditor" component={CalendarEntryEditorScreen} />
           </Stack.Group>
         </Stack.Navigator>
-      </BottomSheetModalProvider>
+      </SheetProvider>
     </NavigationContainer>
   );
 }

@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../styles/colors';
 import { radii, spacing } from '../../styles/metrics';
 import { AppText } from './AppText';
+import { useSheetRegistration } from './SheetProvider';
 import { useBackButton } from './useBackButton';
 
 /** A text input inside a sheet has to be the sheet library's own, so that the sheet avoids the keyboard. */
@@ -51,6 +52,7 @@ function PresentedSheet({ title, description, onClose, children }: Omit<Props, '
     Keyboard.dismiss();
     modalRef.current?.present();
   }, []);
+  useSheetRegistration();
   useBackButton(true, onClose);
 
   function handleDismiss(): void {
