@@ -32,8 +32,11 @@ export type ChatActions = {
 
 export type ChatStore = StoreApi<ChatState> & { actions: ChatActions };
 
-export function createChatStore({ apiClient, storage, syncNow }: UserDependencies): ChatStore {
-  const storedMessages = storage.read<OutgoingMessage[]>(OUTGOING_MESSAGES_KEY) ?? [];
+export function createChatStore({ apiClient, storage, recordStore, syncNow }: UserDependencies): ChatStore {
+  const syncedMessages = recordStore.getState().records.chatMessage;
+  const storedMessages = (storage.read<OutgoingMessage[]>(OUTGOING_MESSAGES_KEY) ?? []).filter(
+    ({ id }) => !syncedMessages.has(id),
+  );
   const store = createStore<ChatState>(() => ({
     outgoingMessages: storedMessages.map((message) => ({
       ...message,
