@@ -12,7 +12,7 @@ export type EncodedImage = {
   height: number;
 };
 
-function resizeToFit(image: Sharp, sidePixels: number): Sharp {
+export function resizeToFit(image: Sharp, sidePixels: number): Sharp {
   return image.clone().resize(sidePixels, sidePixels, { fit: 'inside', withoutEnlargement: true });
 }
 

@@ -26,7 +26,7 @@ const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp', 'heif'];
 async function reencodeImage({ file, mediaType }: Upload): Promise<EncodedImage> {
   // Many cameras write JPEG files that cause warnings and are fine.
   const source = sharp(file, { failOn: 'error', limitInputPixels: false });
-  const { format, compression, width, height, hasAlpha } = await source.metadata();
+  const { format, compression, width, height, hasAlpha, icc } = await source.metadata();
   if (!ACCEPTED_FORMATS.includes(format)) {
     throw new ApiError(
       'unreadable_image',
@@ -40,7 +40,7 @@ async function reencodeImage({ file, mediaType }: Upload): Promise<EncodedImage>
     );
   }
 
-  const image = compression === 'hevc' ? await openHeicImage(file) : source;
+  const image = compression === 'hevc' ? await openHeicImage(file, icc) : source;
   return encodeImage(image, { keepsAlpha: hasAlpha && mediaType === 'garment' });
 }
 

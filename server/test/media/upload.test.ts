@@ -22,7 +22,7 @@ beforeEach(async () => {
   user = await createTestUser();
 });
 
-/** 60 × 80 and blue, with a red top-left quarter. fixtures/marker.heic shows the same. */
+/** 60 × 80 and blue, with a red top-left quarter. The HEIC fixtures show the same. */
 function createMarkerImage(): Sharp {
   const pixels = Array.from({ length: 60 * 80 }, (_, index) =>
     index % 60 < 30 && index < 60 * 40 ? RED : BLUE,
@@ -30,8 +30,8 @@ function createMarkerImage(): Sharp {
   return sharp(Buffer.from(pixels.flat()), { raw: { width: 60, height: 80, channels: 3 } });
 }
 
-function readHeicFixture(): Promise<Buffer> {
-  return readFile(new URL('fixtures/marker.heic', import.meta.url));
+function readFixture(fileName: string): Promise<Buffer> {
+  return readFile(new URL(`fixtures/${fileName}`, import.meta.url));
 }
 
 function createPlainImage(width: number, height: number, background = 'gray'): Sharp {
@@ -82,7 +82,7 @@ describe('a stored image', () => {
     ['PNG', () => createMarkerImage().png().toBuffer()],
     ['WebP', () => createMarkerImage().webp().toBuffer()],
     ['AVIF', () => createMarkerImage().avif({ effort: 0 }).toBuffer()],
-    ['HEIC', readHeicFixture],
+    ['HEIC', () => readFixture('marker.heic')],
   ])('is read from %s bytes that are named photo.jpg', async (_format, createFile) => {
     await expectUprightMarker(await uploadAndDownload(await createFile()));
   });
@@ -92,6 +92,10 @@ describe('a stored image', () => {
     ['Display P3', (image) => image.withIccProfile('p3').jpeg({ quality: 95 })],
   ])('has the sRGB colors of a %s photo', async (_name, convert) => {
     await expectUprightMarker(await uploadAndDownload(await convert(createMarkerImage()).toBuffer()), 5);
+  });
+
+  it('has the sRGB colors of a Display P3 HEIC photo', async () => {
+    await expectUprightMarker(await uploadAndDownload(await readFixture('marker-display-p3.heic')), 5);
   });
 
   it('has the sRGB color of a CMYK photo', async () => {
@@ -153,7 +157,7 @@ describe('a refused file', () => {
     ['SVG', async () => Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>')],
     ['truncated JPEG', async () => truncate(await createPhoto())],
     ['truncated PNG', async () => truncate(await createMarkerImage().png().toBuffer())],
-    ['truncated HEIC', async () => truncate(await readHeicFixture())],
+    ['truncated HEIC', async () => truncate(await readFixture('marker.heic'))],
   ])('is unreadable_image when it is %s', async (_name, createFile) => {
     const response = await postMedia(user, await createFile());
 
