@@ -41,7 +41,8 @@ export function createNotificationEmail(
 export function createUnsubscribePage(subscription: Subscription | null): Page {
   const title = 'Unsubscribe from Hemline emails';
   if (!subscription) {
-    const message = 'This link no longer belongs to an account, so there is nothing to turn off.';
+    const message =
+      'This link is incomplete or out of date. You can turn emails off in the app, under Settings.';
     return { title, body: renderMessageCard('Link expired', message) };
   }
 

@@ -6,6 +6,8 @@ import {
 } from '../openapi/operationParts.ts';
 import { openScreenQuerySchema, pushTokenRequestSchema, unsubscribeQuerySchema } from './schemas.ts';
 
+const expiredResponse = describeFileResponse('“Link expired”, for a malformed or unknown token', 'text/html');
+
 export const notificationOperations: Operation[] = [
   {
     method: 'put',
@@ -28,7 +30,7 @@ export const notificationOperations: Operation[] = [
     path: '/notifications/unsubscribe',
     summary: 'Show the page that offers to unsubscribe, without unsubscribing',
     request: { query: unsubscribeQuerySchema },
-    responses: { 200: describeFileResponse('The page', 'text/html') },
+    responses: { 200: describeFileResponse('The page', 'text/html'), 410: expiredResponse },
   },
   {
     ...PUBLIC_ACCESS,
@@ -36,6 +38,6 @@ export const notificationOperations: Operation[] = [
     path: '/notifications/unsubscribe',
     summary: 'Turn off email for one notification type; also the target of RFC 8058 one-click requests',
     request: { query: unsubscribeQuerySchema },
-    responses: { 200: describeFileResponse('The confirmation page', 'text/html') },
+    responses: { 200: describeFileResponse('The confirmation page', 'text/html'), 410: expiredResponse },
   },
 ];

@@ -84,6 +84,14 @@ describe('the unsubscribe link', () => {
     expect(await getWeeklyPref(user)).toMatchObject({ email: false });
   });
 
+  it('shows "Link expired" for a truncated token', async () => {
+    const { anonymousClient, unsubscribePath } = await sendReminderEmail();
+
+    const response = await anonymousClient.get(unsubscribePath.slice(0, -5)).expect(410);
+
+    expect(response.text).toContain('Link expired');
+  });
+
   it('shows "Link expired" for an unknown token', async () => {
     const { anonymousClient } = await createTestServer();
 
