@@ -5,12 +5,7 @@ import { findOrCreateUser } from '../../src/auth/users.ts';
 import { withTransaction, type Database } from '../../src/database/pool.ts';
 import type { AppDependencies } from '../../src/dependencies.ts';
 import { BLANK_ITEM_FIELDS } from '../../src/items/itemFields.ts';
-import {
-  CATEGORIES,
-  GARMENT_TYPES_BY_CATEGORY,
-  type Category,
-  type GarmentType,
-} from '../../src/items/vocabulary.ts';
+import { getCategory } from '../../src/items/vocabulary.ts';
 import { encodeImage, type EncodedImage } from '../../src/media/imageEncoding.ts';
 import { storeImage } from '../../src/media/imageStore.ts';
 import type { Media } from '../../src/media/mediaRepository.ts';
@@ -45,12 +40,6 @@ const PURCHASE_INTERVAL_DAYS = 17;
 
 function listDemoGarmentNames(): GarmentName[] {
   return Object.keys(DEMO_ITEMS).filter(isGarmentName);
-}
-
-function getCategory(garmentType: GarmentType): Category {
-  const hasType = (category: Category): boolean =>
-    GARMENT_TYPES_BY_CATEGORY[category].some((candidate) => candidate === garmentType);
-  return CATEGORIES.find(hasType) ?? 'other';
 }
 
 function toIsoDate(date: Date): string {

@@ -10,7 +10,7 @@ type User = EntityRecord<'user'>;
 
 export type NewUser = Pick<User, 'email'> & Partial<Pick<User, 'timeZone' | 'currency' | 'units'>>;
 
-export async function findUserIdByEmail(database: Database, email: string): Promise<string | null> {
+async function findUserIdByEmail(database: Database, email: string): Promise<string | null> {
   const { rows } = await database.query<{ id: string }>(
     'select id from users where email = $1 and deletion_requested_at is null',
     [email],

@@ -1,6 +1,6 @@
 import type { RecordFields } from '../sync/recordRepository.ts';
 import type { EntityRecord } from '../sync/recordSchemas.ts';
-import { GARMENT_TYPES_BY_CATEGORY } from './vocabulary.ts';
+import { getCategory } from './vocabulary.ts';
 
 /** The fields of an item that neither the analyzer nor the user has described yet. */
 export const BLANK_ITEM_FIELDS = {
@@ -32,10 +32,15 @@ export function isPastProcessing({ status }: EntityRecord<'item'>): boolean {
   return status !== 'processing' && status !== 'failed';
 }
 
+/** Whether the item has left review for a closet or the archive. */
+export function isSaved({ status }: EntityRecord<'item'>): boolean {
+  return status === 'active' || status === 'archived';
+}
+
 type Classification = Pick<EntityRecord<'item'>, 'category' | 'garmentType'>;
 
 /** The two fields can be set separately, and a type from another category is then no longer true. */
 export function dropMismatchedGarmentType({ category, garmentType }: Classification): Classification {
-  const isInCategory = GARMENT_TYPES_BY_CATEGORY[category].some((type) => type === garmentType);
+  const isInCategory = garmentType !== null && getCategory(garmentType) === category;
   return { category, garmentType: isInCategory ? garmentType : null };
 }

@@ -2,7 +2,7 @@ import { getOnlyRow, type Database } from '../database/pool.ts';
 import type { UserTransaction } from '../sync/userTransaction.ts';
 
 /** A job that has been running this long is taken to hang. */
-const JOB_TIMEOUT = '10 minutes';
+const JOB_TIMEOUT_MINUTES = 10;
 
 export type PendingRequest = { userId: string; itemId: string; requestId: string };
 
@@ -72,7 +72,7 @@ export async function listAbandonedRequests(database: Database): Promise<Pending
        select from graphile_worker.jobs
        where jobs.key = concat_ws(':', 'process_item', items.id, items.processing_request_id)
          and coalesce(jobs.locked_at > now() - $1::interval, jobs.attempts < jobs.max_attempts))`,
-    [JOB_TIMEOUT],
+    [`${JOB_TIMEOUT_MINUTES} minutes`],
   );
   return rows;
 }

@@ -56,3 +56,10 @@ export type Season = (typeof SEASONS)[number];
 export type Occasion = (typeof OCCASIONS)[number];
 export type Color = (typeof COLORS)[number];
 export type GarmentType = (typeof GARMENT_TYPES_BY_CATEGORY)[Category][number];
+
+export function getCategory(garmentType: GarmentType): Category {
+  const category = CATEGORIES.find((candidate) =>
+    GARMENT_TYPES_BY_CATEGORY[candidate].some((type) => type === garmentType),
+  );
+  return category ?? 'other';
+}

@@ -7,7 +7,7 @@ export const pushTokenRequestSchema = z.object({
 });
 
 /** A screen's path in the app's deep links, such as `stylist` or `try-on/<job id>`. */
-export const appPathSchema = z.string().regex(/^[a-z][a-z\d/-]{0,99}$/);
+const appPathSchema = z.string().regex(/^[a-z][a-z\d/-]{0,99}$/);
 
 export const openScreenQuerySchema = z.object({ path: appPathSchema });
 

@@ -28,7 +28,7 @@ function isTimeZone(timeZone: string): boolean {
 
 export const timeZoneSchema = z.string().max(64).refine(isTimeZone, 'must be an IANA time zone');
 
-export const errorCodeSchema = z
+const errorCodeSchema = z
   .enum([
     'invalid_request',
     'unauthorized',

@@ -118,7 +118,7 @@ const calendarEntrySchema = baseRecordSchema.extend({
 });
 
 export const wearLogSchema = calendarEntrySchema.meta({ id: 'WearLog' });
-export const outfitPlanSchema = calendarEntrySchema.meta({ id: 'OutfitPlan' });
+const outfitPlanSchema = calendarEntrySchema.meta({ id: 'OutfitPlan' });
 
 export const personPhotoSchema = baseRecordSchema
   .extend({ imageKey: mediaKeySchema })
@@ -128,7 +128,7 @@ export const notificationPrefSchema = baseRecordSchema
   .extend({ type: notificationTypeSchema, push: z.boolean(), email: z.boolean() })
   .meta({ id: 'NotificationPref' });
 
-export const shareLinkSchema = baseRecordSchema
+const shareLinkSchema = baseRecordSchema
   .extend({ token: z.string(), url: z.url(), outfitId: idSchema, revokedAt: timestampSchema.nullable() })
   .meta({ id: 'ShareLink' });
 

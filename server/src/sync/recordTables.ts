@@ -7,7 +7,7 @@ type RecordTable = {
   selectList: string;
 };
 
-export function toSnakeCase(name: string): string {
+function toSnakeCase(name: string): string {
   return name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 }
 
