@@ -22,6 +22,18 @@ describe('what to wear', () => {
     expect(reply.itemNames).toEqual(expect.arrayContaining(['Rain jacket', 'Black boots']));
   });
 
+  it('suggests no shorts for the beach on a cold day', async () => {
+    const reply = await startConversation({ forecast: coldRain })('beach day!');
+
+    expect(reply.itemNames).not.toContain('Denim shorts');
+  });
+
+  it('names the shoes for an item when the question has no verb', async () => {
+    const reply = await startConversation({ forecast: coldRain })('what shoes with jeans?');
+
+    expect(reply.text).toContain('The blue jeans go well with the black boots.');
+  });
+
   it('gives the temperature in the units of the user', async () => {
     const reply = await startConversation({ forecast: coldRain, units: 'F' })('What should I wear?');
 

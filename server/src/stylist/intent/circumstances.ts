@@ -53,7 +53,7 @@ export const TEMPERATURE_RANGES = createKeywordTable<[number, number]>([
     'warm (out|outside|day|weather|evening|and sunny), (it is|it will be|going to be|if it|it get) * warm, balmy',
     [22, 28],
   ],
-  ['beach, pool', [22, 38]],
+  ['beach (holiday|vacation|trip), pool party', [22, 38]],
 ]);
 
 export const PRECIPITATION = createKeywordTable<Conditions['precipitation']>([

@@ -106,7 +106,7 @@ export const SUITABILITY = createKeywords(`
 
 export const PAIRING = createKeywords(`
   (go|goes|going|work|look|pair|wear|worn) * (with|over|under), match, matching, pair, pairing, style, styling, complement, combine, coordinate,
-  accessorize, ^(what|which) item * (for|to) * item, item (outfit|look|idea), (outfit|look|something|idea|suggestion|option) * (around|with|using|featuring|for) * item, how * wear`);
+  accessorize, ^(what|which) item * (for|to|with) * item, item (outfit|look|idea), (outfit|look|something|idea|suggestion|option) * (around|with|using|featuring|for) * item, how * wear`);
 
 export const OUTFIT = createKeywords(`
   wear, wearing, outfit, ootd, dress, dressed, put on, throw on, a look, (today|new|good|cute) look, look (for|good|nice|great),
