@@ -33,6 +33,21 @@ it('signs in once when a link is opened twice', async () => {
   expect(app.api.requests.filter(({ route }) => route === 'POST /auth/verify')).toHaveLength(1);
 });
 
+it('signs in although the server refuses the time zone', async () => {
+  const app = await startAppStores({ isSignedIn: false });
+  const removeHandler = app.api.handle('POST /auth/verify', () => {
+    removeHandler();
+    return createErrorResponse(400, 'invalid_request');
+  });
+
+  await app.stores.sessionStore.actions.verifySignInToken('link');
+
+  expect(app.api.requests.findLast(({ route }) => route === 'POST /auth/verify')?.body).toEqual({
+    token: 'link',
+  });
+  expect(getStatus(app)).toBe('signedIn');
+});
+
 it('rejects an expired link and stays signed out', async () => {
   const app = await startAppStores({ isSignedIn: false });
   app.api.handle('POST /auth/verify', () => createErrorResponse(401, 'link_expired'));

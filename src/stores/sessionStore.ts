@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 import { getCalendars, getLocales } from 'expo-localization';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { getResponseData } from '../services/api/apiClient';
-import type { ApiError } from '../services/api/apiError';
+import { hasErrorCode, type ApiError } from '../services/api/apiError';
 import { getErrorMessage } from '../services/api/errorMessages';
 import { eraseUserFiles, getUserDirectories } from '../services/cache/userDirectories';
 import { eraseUserStorage, openUserStorage } from '../services/cache/userStorage';
@@ -67,6 +67,18 @@ export function createSessionStore(app: AppDependencies, appSignal: AbortSignal)
     });
   }
 
+  /** A phone can report a time zone or currency that the server refuses, which must not prevent sign-in. */
+  async function requestSession(token: string): Promise<StoredSession> {
+    try {
+      return await getResponseData(
+        apiClient.POST('/auth/verify', { body: { token, ...getAccountDefaults() } }),
+      );
+    } catch (error) {
+      if (!hasErrorCode(error, 'invalid_request')) throw error;
+      return getResponseData(apiClient.POST('/auth/verify', { body: { token } }));
+    }
+  }
+
   async function startSession({ sessionToken, user }: StoredSession): Promise<void> {
     const [storage] = await Promise.all([
       openUserStorage(AsyncStorage, user.id, handleWriteError),
@@ -126,8 +138,7 @@ export function createSessionStore(app: AppDependencies, appSignal: AbortSignal)
     verifySignInToken: (token) =>
       runTransition(async () => {
         if (store.getState().status === 'signedIn') return;
-        const body = { token, ...getAccountDefaults() };
-        const session: StoredSession = await getResponseData(apiClient.POST('/auth/verify', { body }));
+        const session = await requestSession(token);
         await services.secureStorage.setItem(SESSION_STORAGE_KEY, JSON.stringify(session));
         await startSession(session);
       }),
