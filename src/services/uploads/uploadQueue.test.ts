@@ -134,6 +134,18 @@ it('keeps a photo refused by the daily limit until the user retries', async () =
   expect(getItemIds(app)).toEqual(itemIds);
 });
 
+it('uploads the file again on retry when the server no longer has it', async () => {
+  const app = await startAppStores();
+  app.api.handle('POST /items/:id/process', () => createErrorResponse(404, 'not_found'));
+  addPhotos(app, 1);
+  await runQueue();
+
+  app.getUserStores().uploadQueue.retryUpload(getUploads(app)[0]?.id ?? '');
+  await runQueue();
+
+  expect(app.services.photoFiles.uploadFile).toHaveBeenCalledTimes(2);
+});
+
 it('aborts and repeats an upload that makes no progress', async () => {
   const app = await startAppStores();
   app.services.photoFiles.uploadFile.mockImplementationOnce(

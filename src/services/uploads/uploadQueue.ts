@@ -141,6 +141,15 @@ export function startUploadQueue(options: UploadQueueOptions): UploadQueue {
     advanceQueue();
   }
 
+  /** Sends the file again if there is one, because the server deletes media that no item references. */
+  function retryUpload(uploadId: string): void {
+    const upload = store.getState().uploads.find(({ id }) => id === uploadId);
+    if (!upload) return;
+    const path = getPhotoPath(upload.photo);
+    const photo: UploadPhoto = path ? { step: 'prepared', path } : upload.photo;
+    void updateUpload(uploadId, { photo, errorCode: undefined }).then(endBackoff);
+  }
+
   const unsubscribeFromRecords = recordStore.subscribe(advanceQueue);
   const unsubscribeFromDevice = deviceStatusStore.subscribe(endBackoff);
   signal.addEventListener('abort', () => {
@@ -166,7 +175,7 @@ export function startUploadQueue(options: UploadQueueOptions): UploadQueue {
       advanceQueue();
       return uploads.map(({ itemId }) => itemId);
     },
-    retryUpload: (uploadId) => void updateUpload(uploadId, { errorCode: undefined }).then(endBackoff),
+    retryUpload,
     cancelUpload: (uploadId) => removeUploads(({ id }) => id === uploadId),
   };
 }
