@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Screen } from '../../components/common/Screen';
 import { Skeleton } from '../../components/common/Skeleton';
+import { useSession } from '../../stores/useSession';
 import { useSyncStatus } from '../../stores/useSyncStatus';
+import { useUnsentWork } from '../../stores/useUnsentWork';
 import { layoutStyles } from '../../styles/layoutStyles';
 import { radii, sizes, spacing } from '../../styles/metrics';
 
@@ -13,6 +16,8 @@ const ROW_INDEXES = [0, 1, 2, 3, 4];
 /** Stands in for the tabs until the wardrobe has been downloaded once. */
 export function FirstSyncScreen(): ReactElement {
   const { isOnline, syncError, syncNow } = useSyncStatus();
+  const { signOut } = useSession();
+  const unsentWork = useUnsentWork();
 
   if (!isOnline || syncError) {
     return (
@@ -22,7 +27,10 @@ export function FirstSyncScreen(): ReactElement {
           title={isOnline ? 'We couldn’t load your closet' : 'You’re offline'}
           message="Hemline needs a connection once to bring your closet to this phone."
           action={{ label: 'Retry', onPress: () => void syncNow() }}
-        />
+        >
+          {/* Signing out would erase the work that an expired session left on this phone. */}
+          {unsentWork === null && <Button variant="text" label="Sign out" onPress={() => void signOut()} />}
+        </EmptyState>
       </Screen>
     );
   }

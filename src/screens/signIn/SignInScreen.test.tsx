@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import { createErrorResponse } from '../../../test/createFakeApi';
+import { pressButton } from '../../../test/interactions';
 import { createUser } from '../../../test/recordFactories';
 import { renderApp } from '../../../test/renderApp';
 
@@ -126,4 +127,14 @@ it('shows a skeleton until the first sync has finished', async () => {
   await openLink();
 
   expect(await screen.findByLabelText('Loading your closet')).toBeOnTheScreen();
+});
+
+it('offers to sign out when the first sync fails', async () => {
+  await renderApp({
+    arrange: ({ api }) => api.handle('GET /sync', () => createErrorResponse(500, 'internal_error')),
+  });
+
+  await pressButton('Sign out');
+
+  expect(await screen.findByLabelText('Email address')).toBeOnTheScreen();
 });
