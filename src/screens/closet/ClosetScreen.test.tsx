@@ -23,6 +23,14 @@ it('invites the first item in an empty closet', async () => {
   expect(screen.getByText('Add your first item')).toBeOnTheScreen();
 });
 
+it('points to the archive when every item is archived', async () => {
+  await renderApp({ records: { item: [{ ...shirt, status: 'archived' }] } });
+
+  await pressButton('Open the archive');
+
+  expect(screen.getByText('Linen shirt')).toBeOnTheScreen();
+});
+
 it.each(['review', 'archived', 'failed'] as const)('hides an item with the status %s', async (status) => {
   await renderApp({ records: { item: [jeans, { ...shirt, status }] } });
 

@@ -10,6 +10,7 @@ import { SelectionHeader } from '../../components/closet/SelectionHeader';
 import { SortButton } from '../../components/closet/SortButton';
 import { useItemSearch } from '../../components/closet/useItemSearch';
 import { useItemSelection } from '../../components/closet/useItemSelection';
+import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { FloatingAddButton } from '../../components/common/FloatingAddButton';
 import { Screen } from '../../components/common/Screen';
@@ -46,6 +47,7 @@ function ClosetContent({ closet }: { closet: Closet }): ReactElement {
   const search = useItemSearch(items);
   const selection = useItemSelection(search.matchingItems);
   const isSelecting = selection.selectedIds !== undefined;
+  const hasArchivedItems = allItems.some((item) => item.closetId === closet.id && item.status === 'archived');
 
   function changeSort(nextSort: ItemSort): void {
     setSort(nextSort);
@@ -72,10 +74,18 @@ function ClosetContent({ closet }: { closet: Closet }): ReactElement {
           {reviewBanner}
           <EmptyState
             icon="hanger"
-            title="Add your first item"
+            title={hasArchivedItems ? 'Everything here is archived' : 'Add your first item'}
             message="Take a photo and we’ll remove the background and fill in the details."
             action={{ label: 'Add items', icon: 'plus', onPress: () => setIsAdding(true) }}
-          />
+          >
+            {hasArchivedItems && (
+              <Button
+                variant="text"
+                label="Open the archive"
+                onPress={() => navigation.navigate('Archive')}
+              />
+            )}
+          </EmptyState>
         </>
       ) : (
         <>
