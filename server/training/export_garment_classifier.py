@@ -7,22 +7,28 @@ from pathlib import Path
 import onnx
 import torch
 from torch import nn
+from torch.nn import functional
 
 from garment_dataset import GARMENT_TYPES, INPUT_SIZE
 from garment_network import GarmentNetwork
 
 MODEL_PATH = Path(__file__).parent.parent / "models" / "garment-classifier.onnx"
+ZOOM_OUT_MARGIN = 4
 
 
-class MirrorAveragedClassifier(nn.Module):
-    """Averages the type probabilities of one image and its mirror image."""
+class ViewAveragedClassifier(nn.Module):
+    """Averages the type probabilities over an image, a zoomed-out copy, and their mirrors."""
 
     def __init__(self, network: GarmentNetwork) -> None:
         super().__init__()
         self.network = network
 
     def forward(self, image: torch.Tensor) -> torch.Tensor:
-        logits: torch.Tensor = self.network(torch.cat([image, image.flip(3)]))
+        zoomed_out = functional.interpolate(
+            functional.pad(image, [ZOOM_OUT_MARGIN] * 4), INPUT_SIZE, mode="bilinear"
+        )
+        views = torch.cat([image, zoomed_out])
+        logits: torch.Tensor = self.network(torch.cat([views, views.flip(3)]))
         return logits.softmax(dim=1).mean(dim=0)
 
 
@@ -32,7 +38,7 @@ def main() -> None:
     network = GarmentNetwork()
     network.load_state_dict(torch.load(parser.parse_args().checkpoint_path)["network"])
     program = torch.onnx.export(
-        MirrorAveragedClassifier(network).eval(),
+        ViewAveragedClassifier(network).eval(),
         (torch.zeros(1, 4, INPUT_SIZE, INPUT_SIZE),),
         input_names=["input"],
         output_names=["output"],

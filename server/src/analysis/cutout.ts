@@ -1,16 +1,17 @@
 import type { RgbaImage } from './garmentAnalyzer.ts';
 import {
   findMaskBounds,
+  type ImageSource,
   type Mask,
+  openImage,
   openMask,
-  openRgbaImage,
   type PixelRectangle,
   readMask,
   readRgbaImage,
 } from './pixels.ts';
 
-/** The width of a large phone screen. The matte has no finer detail, and encoding time grows with area. */
-const MAX_CUTOUT_SIZE = 1280;
+/** About the width of a phone screen. The matte has no finer detail, and encoding time grows with area. */
+const MAX_CUTOUT_SIZE = 1024;
 
 function scaleRectangle(rectangle: PixelRectangle, scaleX: number, scaleY: number): PixelRectangle {
   const left = Math.floor(rectangle.left * scaleX);
@@ -27,19 +28,19 @@ function scaleRectangle(rectangle: PixelRectangle, scaleX: number, scaleY: numbe
  * Trims `image` to `mask` and uses the mask as its alpha. `mask` spans the whole image, at any
  * resolution. Resolves to null when the mask is empty.
  */
-export async function createCutout(image: RgbaImage, mask: Mask): Promise<RgbaImage | null> {
+export async function createCutout(image: ImageSource, mask: Mask): Promise<RgbaImage | null> {
   const maskBounds = findMaskBounds(mask);
   if (!maskBounds) return null;
-  const cutout = await readRgbaImage(
-    openRgbaImage(image)
-      .extract(scaleRectangle(maskBounds, image.width / mask.width, image.height / mask.height))
-      .resize(MAX_CUTOUT_SIZE, MAX_CUTOUT_SIZE, { fit: 'inside', withoutEnlargement: true }),
-  );
-  const alpha = await readMask(
-    openMask(mask).extract(maskBounds).resize(cutout.width, cutout.height, { fit: 'fill', kernel: 'linear' }),
-  );
-  for (let index = 0; index < alpha.data.length; index++) {
-    cutout.data[index * 4 + 3] = alpha.data[index]!;
-  }
+  const imageSize = await openImage(image).metadata();
+  const bounds = scaleRectangle(maskBounds, imageSize.width / mask.width, imageSize.height / mask.height);
+  const scale = Math.min(1, MAX_CUTOUT_SIZE / Math.max(bounds.width, bounds.height));
+  const width = Math.max(1, Math.round(bounds.width * scale));
+  const height = Math.max(1, Math.round(bounds.height * scale));
+
+  const [cutout, { data: alpha }] = await Promise.all([
+    readRgbaImage(openImage(image).extract(bounds).resize(width, height, { fit: 'fill' })),
+    readMask(openMask(mask).extract(maskBounds).resize(width, height, { fit: 'fill', kernel: 'linear' })),
+  ]);
+  for (let index = 0; index < alpha.length; index++) cutout.data[index * 4 + 3] = alpha[index]!;
   return cutout;
 }

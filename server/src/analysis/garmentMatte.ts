@@ -1,16 +1,16 @@
-import type { RgbaImage } from './garmentAnalyzer.ts';
 import { measureMatte } from './matteCleanup.ts';
 import { MATTE_SIZE, type MatteModel } from './matteModel.ts';
-import { type Mask, openMask, openRgbaImage, readMask, readRgbaImage } from './pixels.ts';
+import { type ImageSource, type Mask, openImage, openMask, readMask, readRgbaImage } from './pixels.ts';
 
 const MARGIN_PIXELS = 200;
 const INNER_SIZE = MATTE_SIZE - 2 * MARGIN_PIXELS;
-const MAX_DOUBTFUL_OPAQUE_FRACTION = 0.15;
+/** The fraction of the photo below which a matte is doubted. A print alone can give a confident matte. */
+const MIN_OPAQUE_FRACTION = { confident: 0.05, faint: 0.15, empty: 1 };
 
-async function computeMatteWithMargin(matteModel: MatteModel, image: RgbaImage): Promise<Mask> {
+async function computeMatteWithMargin(matteModel: MatteModel, image: ImageSource): Promise<Mask> {
   // A margin of one color would make the photo's rectangle the object; repeated edge pixels do not.
   const paddedImage = await readRgbaImage(
-    openRgbaImage(image).resize(INNER_SIZE, INNER_SIZE, { fit: 'fill' }).extend({
+    openImage(image).resize(INNER_SIZE, INNER_SIZE, { fit: 'fill' }).extend({
       top: MARGIN_PIXELS,
       bottom: MARGIN_PIXELS,
       left: MARGIN_PIXELS,
@@ -31,12 +31,12 @@ async function computeMatteWithMargin(matteModel: MatteModel, image: RgbaImage):
 
 /**
  * ISNet can take a garment that fills the frame for the background, and find only its print or nothing.
- * A small, uncertain matte therefore gets a second inference with the photo scaled down inside a margin.
+ * A small matte therefore gets a second inference with the photo scaled down inside a margin.
  */
-export async function computeGarmentMatte(matteModel: MatteModel, image: RgbaImage): Promise<Mask> {
+export async function computeGarmentMatte(matteModel: MatteModel, image: ImageSource): Promise<Mask> {
   const matte = await matteModel.computeMatte(image);
   const { opaqueFraction, certainty } = measureMatte(matte);
-  if (certainty === 'confident' || opaqueFraction > MAX_DOUBTFUL_OPAQUE_FRACTION) return matte;
+  if (opaqueFraction >= MIN_OPAQUE_FRACTION[certainty]) return matte;
   const secondMatte = await computeMatteWithMargin(matteModel, image);
   return measureMatte(secondMatte).opaqueFraction > opaqueFraction ? secondMatte : matte;
 }

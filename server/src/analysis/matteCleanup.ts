@@ -1,4 +1,4 @@
-import { findConnectedComponents, removeSmallComponents } from './connectedComponents.ts';
+import { findRegions, type Region, removeSmallComponents } from './connectedComponents.ts';
 import { findMaskBounds, type Mask } from './pixels.ts';
 
 /** Coverage up to `residue` is background, from `opaque` it is garment, and between is the soft edge. */
@@ -40,36 +40,33 @@ export function measureMatte({ data }: Mask): MatteStatistics {
 }
 
 function stretchCoverage(matte: Mask, { residue, opaque }: CoverageRange): Mask {
-  const gain = 255 / (opaque - residue);
-  const clamped = new Uint8ClampedArray(matte.data.length);
-  for (let index = 0; index < clamped.length; index++) {
-    clamped[index] = (matte.data[index]! - residue) * gain;
-  }
-  return { ...matte, data: new Uint8Array(clamped.buffer) };
+  const table = Uint8ClampedArray.from(
+    { length: 256 },
+    (_, value) => ((value - residue) * 255) / (opaque - residue),
+  );
+  const data = new Uint8Array(matte.data.length);
+  for (let index = 0; index < data.length; index++) data[index] = table[matte.data[index]!]!;
+  return { ...matte, data };
 }
 
-/** Makes each translucent region of `mask` opaque, unless `matte` shows background through it. */
+function isFalseHole({ runs, area }: Region, { data, width }: Mask): boolean {
+  const touchesBorder = runs.some(
+    ({ start, end }) =>
+      start % width === 0 || end % width === 0 || start < width || end > data.length - width,
+  );
+  if (touchesBorder) return false;
+  let openArea = 0;
+  for (const { start, end } of runs) {
+    for (let index = start; index < end; index++) if (data[index]! <= MAX_OPENING_COVERAGE) openArea++;
+  }
+  return openArea < area * MIN_OPENING_FRACTION;
+}
+
+/** Makes each enclosed translucent region of `mask` opaque, unless `matte` shows background through it. */
 function fillFalseHoles(mask: Mask, matte: Mask): Mask {
-  const transparency = new Uint8Array(mask.data.length);
-  for (let index = 0; index < transparency.length; index++) {
-    transparency[index] = 255 - mask.data[index]!;
-  }
-  const { componentIndices, areas } = findConnectedComponents({ ...mask, data: transparency }, 1);
-  const openAreas = new Int32Array(areas.length);
-  for (let index = 0; index < transparency.length; index++) {
-    const x = index % mask.width;
-    const isOnBorder =
-      x === 0 || x === mask.width - 1 || index < mask.width || index >= mask.data.length - mask.width;
-    const componentIndex = componentIndices[index]!;
-    if (componentIndex < 0) continue;
-    if (isOnBorder) openAreas[componentIndex] = areas[componentIndex]!;
-    else if (matte.data[index]! <= MAX_OPENING_COVERAGE) openAreas[componentIndex]!++;
-  }
-  const isFalseHole = areas.map((area, index) => openAreas[index]! < area * MIN_OPENING_FRACTION);
   const data = mask.data.slice();
-  for (let index = 0; index < data.length; index++) {
-    const componentIndex = componentIndices[index]!;
-    if (componentIndex >= 0 && isFalseHole[componentIndex]) data[index] = 255;
+  for (const { runs } of findRegions(mask, 0, 254).filter((region) => isFalseHole(region, matte))) {
+    for (const { start, end } of runs) data.fill(255, start, end);
   }
   return { ...mask, data };
 }

@@ -5,15 +5,14 @@ import { dirname, join } from 'node:path';
 import { MessageChannel, type MessagePort, Worker } from 'node:worker_threads';
 import type { InferenceSession } from 'onnxruntime-node';
 import { z } from 'zod';
-import type { RgbaImage } from './garmentAnalyzer.ts';
 import { getSessionOptions } from './onnxSession.ts';
-import { type Mask, openRgbaImage } from './pixels.ts';
+import { type ImageSource, type Mask, openImage } from './pixels.ts';
 
 export const MATTE_SIZE = 1024;
 
 export interface MatteModel {
   /** Resolves to the foreground's coverage, with `image` stretched to MATTE_SIZE × MATTE_SIZE. */
-  computeMatte(image: RgbaImage): Promise<Mask>;
+  computeMatte(image: ImageSource): Promise<Mask>;
 }
 
 export type MatteThreadData = {
@@ -53,7 +52,7 @@ export async function createIsnetMatteModel(modelPath?: string): Promise<MatteMo
 
   return {
     async computeMatte(image) {
-      const pixels = await openRgbaImage(image)
+      const pixels = await openImage(image)
         .flatten({ background: 'white' })
         .resize(MATTE_SIZE, MATTE_SIZE, { fit: 'fill', kernel: 'cubic' })
         .raw()

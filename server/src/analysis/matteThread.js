@@ -27,7 +27,10 @@ async function computeCoverage(pixels) {
   if (!(output?.data instanceof Float32Array)) {
     throw new TypeError(`Model output has type ${output?.type}; expected float32`);
   }
-  return new Uint8Array(output.data.map((coverage) => coverage * 255 + 0.5));
+  const fractions = output.data;
+  const coverage = new Uint8Array(pixelCount);
+  for (let index = 0; index < pixelCount; index++) coverage[index] = Number(fractions[index]) * 255 + 0.5;
+  return coverage;
 }
 
 /** @param {import('./matteModel.ts').MatteRequest} request */

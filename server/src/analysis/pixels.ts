@@ -4,10 +4,17 @@ import type { RgbaImage } from './garmentAnalyzer.ts';
 /** One coverage value (0 to 255) per pixel, row by row. */
 export type Mask = { data: Uint8Array; width: number; height: number };
 
+/** An opaque photo is best left encoded: decoding it again is faster than resizing it with alpha. */
+export type ImageSource = RgbaImage | Buffer;
+
 export type PixelRectangle = { left: number; top: number; width: number; height: number };
 
 export function openRgbaImage({ data, width, height }: RgbaImage): Sharp {
   return sharp(data, { raw: { width, height, channels: 4 } });
+}
+
+export function openImage(image: ImageSource): Sharp {
+  return Buffer.isBuffer(image) ? sharp(image) : openRgbaImage(image);
 }
 
 export async function readRgbaImage(pipeline: Sharp): Promise<RgbaImage> {
@@ -46,13 +53,15 @@ export function findMaskBounds({ data, width, height }: Mask): PixelRectangle | 
   let top = height;
   let bottom = -1;
   for (let y = 0; y < height; y++) {
-    for (let x = 0; x < width; x++) {
-      if (data[y * width + x] === 0) continue;
-      if (x < left) left = x;
-      if (x > right) right = x;
-      if (y < top) top = y;
-      bottom = y;
-    }
+    let first = 0;
+    while (first < width && data[y * width + first] === 0) first++;
+    if (first === width) continue;
+    let last = width - 1;
+    while (data[y * width + last] === 0) last--;
+    left = Math.min(left, first);
+    right = Math.max(right, last);
+    top = Math.min(top, y);
+    bottom = y;
   }
   return right < 0 ? null : { left, top, width: right - left + 1, height: bottom - top + 1 };
 }
