@@ -34,6 +34,12 @@ describe('what to wear', () => {
     expect(reply.text).toContain('The blue jeans go well with the black boots.');
   });
 
+  it('does not pair a sweater with sandals', async () => {
+    const reply = await startConversation({ forecast: createForecast(MILD) })('What should I wear today?');
+
+    expect(reply.itemNames).not.toEqual(expect.arrayContaining(['Wool sweater', 'Brown sandals']));
+  });
+
   it('gives the temperature in the units of the user', async () => {
     const reply = await startConversation({ forecast: coldRain, units: 'F' })('What should I wear?');
 

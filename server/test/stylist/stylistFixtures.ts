@@ -1,9 +1,4 @@
-import {
-  CATEGORIES,
-  GARMENT_TYPES_BY_CATEGORY,
-  type Color,
-  type GarmentType,
-} from '../../src/items/vocabulary.ts';
+import { getCategory, type Color, type GarmentType } from '../../src/items/vocabulary.ts';
 import { createBuiltInStylist } from '../../src/stylist/builtInStylist.ts';
 import type { StylistContext, StylistItem } from '../../src/stylist/stylist.ts';
 import { createForecast, MILD } from '../weather/createForecast.ts';
@@ -15,9 +10,7 @@ export function createStylistItem(
   color: Color,
   fields: Partial<StylistItem> = {},
 ): StylistItem {
-  const category = CATEGORIES.find((candidate) =>
-    GARMENT_TYPES_BY_CATEGORY[candidate].some((type) => type === garmentType),
-  )!;
+  const category = getCategory(garmentType);
   const wear = { wearCount: 3, lastWorn: '2027-01-05' };
   return {
     id: name,

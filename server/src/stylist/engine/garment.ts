@@ -161,6 +161,10 @@ export function isRightForTemperature(garment: Garment, tempMax: number): boolea
   return tempMax >= garment.minTemperature && tempMax <= garment.maxTemperature;
 }
 
+export function isLayer({ slot }: Garment): boolean {
+  return slot === 'midLayer' || slot === 'outerwear';
+}
+
 export function sumWarmth(garments: Garment[]): number {
   return garments.reduce((sum, garment) => sum + garment.warmth, 0);
 }

@@ -144,18 +144,24 @@ export function scoreWarmth(garments: Garment[], criteria: OutfitCriteria): numb
   return -warmthGap * (0.4 + warmthGap * 0.12);
 }
 
-/** The summed warmth alone would accept a T-shirt under a puffer, or a cardigan over a sweater. */
+/** The summed warmth alone would accept a T-shirt under a puffer, a cardigan over a sweater, or a sweater with sandals. */
 export function scoreLayering(garments: Garment[], { conditions, dressCode }: OutfitCriteria): number {
   const top = garments.find(({ slot }) => slot === 'top');
   const outerwear = garments.find(({ slot }) => slot === 'outerwear');
   const hasMidLayer = garments.some(({ slot }) => slot === 'midLayer');
 
-  const isBulky =
-    top?.garmentType === 'sweater' || top?.garmentType === 'hoodie' || outerwear?.garmentType === 'blazer';
+  const hasHeavyTop = top?.garmentType === 'sweater' || top?.garmentType === 'hoodie';
+  const hasSandals = garments.some(({ garmentType }) => garmentType === 'sandals');
+  const isBulky = hasHeavyTop || outerwear?.garmentType === 'blazer';
   const isThin = top !== undefined && top.warmth < LONG_SLEEVE_MIN_WARMTH && dressCode?.occasion !== 'sport';
   const isColdIndoors = isThin && !hasMidLayer && conditions.tempMax <= THIN_TOP_COLD_TEMPERATURE;
   const rainProtection = conditions.precipitation === 'rain' ? (outerwear?.rainRating ?? 0) : 0;
-  return (hasMidLayer && isBulky ? -5 : 0) + (isColdIndoors ? -2 : 0) + rainProtection * 0.4;
+  return (
+    (hasMidLayer && isBulky ? -5 : 0) +
+    (isColdIndoors ? -2 : 0) +
+    (hasHeavyTop && hasSandals ? -2 : 0) +
+    rainProtection * 0.4
+  );
 }
 
 /** Whether `garment` is far too casual or too dressy for `dressCode`, and not tagged for it. */

@@ -5,7 +5,7 @@ import {
 } from '../conversation/conversation.ts';
 import { refineRequest } from '../conversation/outfitRequest.ts';
 import { isColorful, planOutfit, type PlannedOutfit } from '../conversation/planOutfit.ts';
-import { getMeanFormality, sumWarmth, type Garment } from '../engine/garment.ts';
+import { getMeanFormality, isLayer, sumWarmth, type Garment } from '../engine/garment.ts';
 import type { Adjustment, IntentOf, OutfitDetails } from '../intent/intent.ts';
 import type { StylistReply } from '../stylist.ts';
 import {
@@ -81,7 +81,7 @@ function describeChange(previousOutfit: Garment[], outfit: Garment[]): string {
   const removed = previousOutfit.filter((garment) => !outfit.includes(garment));
   const added = outfit.filter((garment) => !previousOutfit.includes(garment));
   if (Math.max(removed.length, added.length) > MAX_NAMED_CHANGE_COUNT) {
-    const layers = added.filter(({ slot }) => slot === 'midLayer' || slot === 'outerwear');
+    const layers = added.filter(isLayer);
     return `Try ${describeBase(outfit)}${layers.length > 0 ? `, under ${formatGarments(layers)}` : ''}.`;
   }
   if (removed.length === 0)
@@ -199,7 +199,7 @@ export function answerExplanation(conversation: Conversation): StylistReply {
   if (outfit.length === 0) return presentOutfit(planOutfit(conversation.request, conversation), conversation);
 
   const plan = { ...planOutfit(conversation.request, conversation), outfit };
-  const layers = outfit.filter(({ slot }) => slot === 'midLayer' || slot === 'outerwear');
+  const layers = outfit.filter(isLayer);
   const weatherReason = layers.length > 0 ? `I included ${formatGarments(layers)}` : 'I kept it to one layer';
   return createTextReply(
     joinSentences(

@@ -1,4 +1,4 @@
-import { CATEGORIES, GARMENT_TYPES_BY_CATEGORY, type GarmentType } from '../../items/vocabulary.ts';
+import { getCategory, type GarmentType } from '../../items/vocabulary.ts';
 import type { Conversation } from '../conversation/conversation.ts';
 import { getOutlook } from '../conversation/outlook.ts';
 import {
@@ -35,10 +35,7 @@ function describeGain({ garment, outfitCount }: ClosetGap): string {
 }
 
 function createCandidate(garmentType: GarmentType, colors: Garment['colors']): Garment {
-  const category = CATEGORIES.find((name) =>
-    GARMENT_TYPES_BY_CATEGORY[name].some((type) => type === garmentType),
-  );
-  return createUnownedGarment(category ?? 'other', garmentType, colors);
+  return createUnownedGarment(getCategory(garmentType), garmentType, colors);
 }
 
 /** Answers "Should I buy a green jacket?" and "Do I need more jeans?". */

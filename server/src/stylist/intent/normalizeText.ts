@@ -1,5 +1,5 @@
 /** Stands for any punctuation that ends a clause. */
-export const CLAUSE_BREAK = '/';
+const CLAUSE_BREAK = '/';
 
 const SENTENCE_REPLACEMENTS: [RegExp, string][] = [
   [/[’‘`]/g, "'"],

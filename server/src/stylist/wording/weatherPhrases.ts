@@ -18,7 +18,7 @@ export function formatTemperature(celsius: number, units: Units): string {
 }
 
 /** Such as "cold and wet". */
-export function describeConditions({ tempMax, precipitation }: Conditions): string {
+function describeConditions({ tempMax, precipitation }: Conditions): string {
   const word =
     WORDS_BY_MAX_TEMPERATURE.find(([maxTemperature]) => tempMax <= maxTemperature)?.[1] ?? 'very hot';
   return precipitation === 'none' ? word : `${word} and ${precipitation === 'rain' ? 'wet' : 'snowy'}`;
