@@ -12,6 +12,7 @@ import type { LocationResult } from '../services/device/deviceServices';
 import type { UserDependencies } from './storeDependencies';
 
 const SNAPSHOT_KEY = 'weatherSnapshot';
+const HAS_REFUSED_LOCATION_KEY = 'hasRefusedLocation';
 
 export type WeatherFailure = 'locationDenied' | 'noLocation' | 'unknownCity' | 'unavailable';
 
@@ -62,6 +63,7 @@ export function createWeatherStore(dependencies: UserDependencies): WeatherStore
   async function locateDevice(): Promise<LocationResult> {
     try {
       const result = await services.location.getCurrentLocation();
+      if (result.status === 'denied') void storage.write(HAS_REFUSED_LOCATION_KEY, true);
       if (result.status !== 'located') return result;
       return { ...result, lat: roundCoordinate(result.lat), lon: roundCoordinate(result.lon) };
     } catch (error) {
@@ -72,7 +74,10 @@ export function createWeatherStore(dependencies: UserDependencies): WeatherStore
 
   /** Follows the device's position, and never repeats a permission prompt that the user has refused. */
   async function updateDevicePosition(): Promise<LocationResult['status']> {
-    if ((await services.location.getPermissionStatus()) === 'denied') return 'denied';
+    const permissionStatus = await services.location.getPermissionStatus();
+    // Android still reports `undetermined` after the first refusal.
+    const hasRefused = permissionStatus === 'denied' || storage.read<boolean>(HAS_REFUSED_LOCATION_KEY);
+    if (permissionStatus !== 'granted' && hasRefused) return 'denied';
     const result = await locateDevice();
     // The user can type a city while the position is pending.
     if (result.status === 'located' && getUser()?.locationMode === 'device') {
@@ -88,9 +93,10 @@ export function createWeatherStore(dependencies: UserDependencies): WeatherStore
     // A forecast that is out of date or for another location must not stay on screen.
     if (store.getState().weather.status === 'available') store.setState({ weather: { status: 'loading' } });
     const positionStatus = getUser()?.locationMode === 'device' ? await updateDevicePosition() : null;
+    if (positionStatus === 'denied' && getUser()?.locationMode === 'device')
+      return { status: 'locationDenied' };
     const location = getLocation();
-    if (location) return fetchWeather(location);
-    return { status: positionStatus === 'denied' ? 'locationDenied' : 'noLocation' };
+    return location ? fetchWeather(location) : { status: 'noLocation' };
   }
 
   const actions: WeatherActions = {

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createErrorResponse } from '../../../test/createFakeApi';
 import { pressButton, pressCheckbox, typeText } from '../../../test/interactions';
 import { createUser } from '../../../test/recordFactories';
@@ -65,6 +65,25 @@ it('asks for a city when location access is denied', async () => {
   });
 
   expect(await screen.findByText('Location is off. Enter your city.')).toBeOnTheScreen();
+});
+
+it('asks for a city when location access was revoked', async () => {
+  await renderWeather({ lat: 52.5, lon: 13.4 }, ({ services }) => {
+    jest.mocked(services.location.getPermissionStatus).mockResolvedValue('denied');
+  });
+
+  expect(await screen.findByText('Location is off. Enter your city.')).toBeOnTheScreen();
+});
+
+it('does not repeat a refused location prompt on the next refresh', async () => {
+  const { services, getUserStores } = await renderWeather({}, ({ services }) => {
+    jest.mocked(services.location.getCurrentLocation).mockResolvedValue({ status: 'denied' });
+  });
+  await screen.findByText('Location is off. Enter your city.');
+
+  await act(() => getUserStores().weatherStore.actions.refreshWeather());
+
+  expect(services.location.getCurrentLocation).toHaveBeenCalledTimes(1);
 });
 
 it('forgets the coordinates when a city is saved', async () => {
