@@ -1,6 +1,6 @@
-import { parseISO } from 'date-fns';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { createDateFormatter } from '../../domain/dates';
 import { formatDegrees, type ForecastDay, type WeatherSnapshot } from '../../domain/weather';
 import { useUser } from '../../stores/recordHooks';
 import type { WeatherFailure, WeatherState } from '../../stores/weatherStore';
@@ -31,7 +31,7 @@ const FAILURES: Record<WeatherFailure, { icon: IconName; message: string }> = {
 };
 
 const MIN_SHOWN_PRECIP_PROB = 30;
-const weekdayFormat = new Intl.DateTimeFormat(undefined, { weekday: 'short' });
+const formatWeekday = createDateFormatter({ weekday: 'short' });
 
 type Props = { weather: WeatherState; onPress: () => void };
 
@@ -99,7 +99,7 @@ export function WeatherHeader({ weather, onPress }: Props): ReactElement {
       {nextDays.map((day, index) => (
         <View key={index} style={styles.nextDay}>
           <AppText variant="small" color="textSecondary">
-            {weekdayFormat.format(parseISO(day.date))}
+            {formatWeekday(day.date)}
           </AppText>
           <Icon name={getWeatherIcon(day)} size={20} />
           <AppText variant="smallStrong">{formatDegrees(day.tempMax, units)}</AppText>
