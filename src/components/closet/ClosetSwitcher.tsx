@@ -54,12 +54,7 @@ export function ClosetSwitcher({ currentCloset }: Props): ReactElement {
           onPress={() => openScreen('Archive')}
         />
         <View style={[layoutStyles.row, styles.actions]}>
-          <Button
-            variant="neutral"
-            label="Manage"
-            onPress={() => openScreen('Closets')}
-            style={layoutStyles.fill}
-          />
+          <Button variant="neutral" label="Manage" onPress={() => openScreen('Closets')} />
           <Button
             icon="plus"
             label="New closet"

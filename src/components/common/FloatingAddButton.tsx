@@ -9,7 +9,8 @@ import { Touchable } from './Touchable';
 
 type Props = { label: string; onPress: () => void };
 
-const TOAST_CLEARANCE = 60;
+/** Clears a toast of two lines at 130% text size. */
+const TOAST_CLEARANCE = 88;
 
 /** Moves up while a toast is shown, which would otherwise cover it. */
 export function FloatingAddButton({ label, onPress }: Props): ReactElement {
