@@ -1,6 +1,5 @@
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { useStore } from 'zustand';
-import type { ApiClient } from '../services/api/apiClient';
 import type { DeviceServices } from '../services/device/deviceServices';
 import type { AppStores } from './createAppStores';
 import type { UserStores } from './createUserStores';
@@ -28,8 +27,4 @@ export function useUserStores(): UserStores {
 
 export function useDeviceServices(): DeviceServices {
   return useAppStores().services;
-}
-
-export function useApiClient(): ApiClient {
-  return useAppStores().apiClient;
 }

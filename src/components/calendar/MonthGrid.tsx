@@ -6,7 +6,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { scheduleOnRN } from 'react-native-worklets';
 import { getMonth, getMonthWeeks, getWeekdayInitials } from '../../domain/calendarDates';
 import type { CalendarEntry } from '../../domain/calendarEntries';
-import { clamp } from '../../domain/collage/canvas';
+import { clampValue } from '../../domain/numbers';
 import { layoutStyles } from '../../styles/layoutStyles';
 import { sizes, spacing } from '../../styles/metrics';
 import { AppText } from '../common/AppText';
@@ -49,7 +49,7 @@ export function MonthGrid({
   const availableHeight =
     windowHeight - RESERVED_SCREEN_HEIGHT - (weeks.length - filledWeekCount) * sizes.touchTarget;
   const filledCellHeight = Math.floor(
-    clamp(availableHeight / Math.max(filledWeekCount, 1), MIN_CELL_HEIGHT, MAX_CELL_HEIGHT),
+    clampValue(availableHeight / Math.max(filledWeekCount, 1), MIN_CELL_HEIGHT, MAX_CELL_HEIGHT),
   );
 
   const offsetX = useSharedValue(0);

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { sum } from '../../domain/collage/canvas';
+import { sumValues } from '../../domain/numbers';
 import type { Tally } from '../../domain/insights';
 import { CATEGORY_PLURAL_NAMES, formatCount } from '../../domain/vocabulary';
 import { colors } from '../../styles/colors';
@@ -58,7 +58,7 @@ export function CategoryDonut({ categories, itemCount }: Props): ReactElement {
                 stroke={CATEGORY_COLORS[value]}
                 strokeWidth={RING_WIDTH}
                 strokeDasharray={[Math.max((lengths[index] ?? 0) - gap, 1), CIRCUMFERENCE]}
-                strokeDashoffset={-sum(lengths.slice(0, index))}
+                strokeDashoffset={-sumValues(lengths.slice(0, index))}
               />
             ))}
           </Svg>

@@ -65,7 +65,7 @@ function findBestArrangement(items: Item[]): PositionedNode[] {
   return bestNodes;
 }
 
-function round(fraction: number): number {
+function roundFraction(fraction: number): number {
   return Number(fraction.toPrecision(4));
 }
 
@@ -82,9 +82,9 @@ export function createAutomaticPlacements(items: Item[]): CollagePlacement[] {
     .sort((first, second) => getLayer(first) - getLayer(second))
     .map(({ node, x, y }) => ({
       itemId: node.item.id,
-      x: round(0.5 + (x - bounds.x) * spread * scale),
-      y: round(0.5 + (y - bounds.y) * scale * CANVAS_ASPECT_RATIO),
-      width: round(node.imageWidth * scale),
+      x: roundFraction(0.5 + (x - bounds.x) * spread * scale),
+      y: roundFraction(0.5 + (y - bounds.y) * scale * CANVAS_ASPECT_RATIO),
+      width: roundFraction(node.imageWidth * scale),
       rotation: node.rotation,
     }));
 }

@@ -1,4 +1,5 @@
 import type { CollagePlacement } from '../../types/records';
+import { clampValue } from '../numbers';
 
 /** Width divided by height. */
 export const CANVAS_ASPECT_RATIO = 3 / 4;
@@ -32,18 +33,9 @@ export function getOverlapArea(first: Box, second: Box): number {
   const width = (first.width + second.width) / 2 - Math.abs(first.x - second.x);
   const height = (first.height + second.height) / 2 - Math.abs(first.y - second.y);
   return (
-    clamp(width, 0, Math.min(first.width, second.width)) *
-    clamp(height, 0, Math.min(first.height, second.height))
+    clampValue(width, 0, Math.min(first.width, second.width)) *
+    clampValue(height, 0, Math.min(first.height, second.height))
   );
-}
-
-export function sum(values: number[]): number {
-  return values.reduce((total, value) => total + value, 0);
-}
-
-export function clamp(value: number, minimum: number, maximum: number): number {
-  'worklet';
-  return Math.min(Math.max(value, minimum), maximum);
 }
 
 /** Keeps a placement on the canvas at a usable size. Gestures call it on the UI thread. */
@@ -52,9 +44,13 @@ export function clampPlacement(placement: CollagePlacement, aspectRatio: number)
   const widthPerLongerSide = Math.min(1, aspectRatio);
   return {
     itemId: placement.itemId,
-    x: clamp(placement.x, MIN_CENTER_INSET, 1 - MIN_CENTER_INSET),
-    y: clamp(placement.y, MIN_CENTER_INSET, 1 - MIN_CENTER_INSET),
-    width: clamp(placement.width, MIN_ITEM_SIDE * widthPerLongerSide, MAX_ITEM_SIDE * widthPerLongerSide),
+    x: clampValue(placement.x, MIN_CENTER_INSET, 1 - MIN_CENTER_INSET),
+    y: clampValue(placement.y, MIN_CENTER_INSET, 1 - MIN_CENTER_INSET),
+    width: clampValue(
+      placement.width,
+      MIN_ITEM_SIDE * widthPerLongerSide,
+      MAX_ITEM_SIDE * widthPerLongerSide,
+    ),
     rotation: placement.rotation % 360,
   };
 }

@@ -1,6 +1,7 @@
 import type { CollageLayout, CollagePlacement, Item } from '../../types/records';
 import { createAutomaticPlacements } from './automaticLayout';
-import { clamp, clampPlacement, getOverlapArea, getPlacementBounds, sum, type Box } from './canvas';
+import { clampValue, sumValues } from '../numbers';
+import { clampPlacement, getOverlapArea, getPlacementBounds, type Box } from './canvas';
 import { getItemAspectRatio } from '../itemImage';
 
 export const COLLAGE_BACKGROUNDS = [
@@ -42,7 +43,7 @@ function moveToFreeSpace(
 ): CollagePlacement {
   const bounds = getPlacementBounds(placement, aspectRatio);
   const keepInside = (center: number, size: number): number =>
-    clamp(center, size / 2 + ADDED_ITEM_MARGIN, 1 - size / 2 - ADDED_ITEM_MARGIN);
+    clampValue(center, size / 2 + ADDED_ITEM_MARGIN, 1 - size / 2 - ADDED_ITEM_MARGIN);
   const candidates = CANDIDATE_POSITIONS.flatMap((x) =>
     CANDIDATE_POSITIONS.map((y) => ({ x: keepInside(x, bounds.width), y: keepInside(y, bounds.height) })),
   );
@@ -50,7 +51,7 @@ function moveToFreeSpace(
     .map(({ x, y }) => ({
       x,
       y,
-      area: sum(occupiedBoxes.map((box) => getOverlapArea({ ...bounds, x, y }, box))),
+      area: sumValues(occupiedBoxes.map((box) => getOverlapArea({ ...bounds, x, y }, box))),
     }))
     .reduce((best, candidate) => (candidate.area < best.area ? candidate : best));
   return { ...placement, x, y };

@@ -1,5 +1,5 @@
 import type { Category } from '../../types/records';
-import { sum } from './canvas';
+import { sumValues } from '../numbers';
 import { getBodyLevel, isGarment, type LayoutNode } from './layoutNodes';
 
 /** One garment, or small items side by side. */
@@ -16,7 +16,7 @@ const MAX_COLUMN_COUNT = 5;
 const GARMENT_ORDER: Category[] = ['outerwear', 'dress', 'top', 'bottom', 'other'];
 
 export function getRowWidth(row: Row): number {
-  return sum(row.map((node) => node.width)) + SMALL_ITEM_GAP * (row.length - 1);
+  return sumValues(row.map((node) => node.width)) + SMALL_ITEM_GAP * (row.length - 1);
 }
 
 export function getRowHeight(row: Row): number {
@@ -40,7 +40,7 @@ export function getRowGap(upperRow: Row, lowerRow: Row): number {
 }
 
 export function getColumnHeight(column: Column): number {
-  return sum(
+  return sumValues(
     column.map((row, index) => {
       const previousRow = column[index - 1];
       return getRowHeight(row) + (previousRow ? getRowGap(previousRow, row) : 0);
@@ -70,7 +70,7 @@ function createColumn(nodes: LayoutNode[]): Column {
 
 function findShortestGroup(groups: LayoutNode[][]): LayoutNode[] {
   const getHeight = (group: LayoutNode[]): number =>
-    sum(group.map((node) => node.height * (node.item.category === 'dress' ? DRESS_HEIGHT_WEIGHT : 1)));
+    sumValues(group.map((node) => node.height * (node.item.category === 'dress' ? DRESS_HEIGHT_WEIGHT : 1)));
   return groups.reduce((shortest, group) => (getHeight(group) < getHeight(shortest) ? group : shortest));
 }
 

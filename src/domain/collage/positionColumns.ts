@@ -1,4 +1,5 @@
-import { sum, type Box } from './canvas';
+import { sumValues } from '../numbers';
+import { type Box } from './canvas';
 import {
   getColumnHeight,
   getColumnWidth,
@@ -58,7 +59,7 @@ function getAnchor(columns: Column[], index: number): number {
     if (rowNodes.every(isGarment) || new Set(rowNodes.map(getBodyLevel)).size === 1) return index % 2;
   }
   if (nodes.every((node) => node.item.category === 'top')) return 0.5;
-  return sum(nodes.map(getBodyLevel)) / nodes.length;
+  return sumValues(nodes.map(getBodyLevel)) / nodes.length;
 }
 
 function getOverlapFraction(leftNode: LayoutNode, node: LayoutNode): number {

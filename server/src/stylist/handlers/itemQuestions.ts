@@ -19,7 +19,13 @@ import {
   describeUnseasonable,
   pickFreshReason,
 } from '../wording/outfitPhrases.ts';
-import { formatGarment, formatGarments, formatList, inflect, joinSentences } from '../wording/phrases.ts';
+import {
+  formatGarment,
+  formatGarments,
+  formatList,
+  inflectForGarment,
+  joinSentences,
+} from '../wording/phrases.ts';
 import { describeUnmatchedReference, presentOutfit } from './outfit.ts';
 
 const RAIN_SENSITIVE_MAX_RATING = -1.5;
@@ -46,7 +52,7 @@ function presentPairing(plan: PlannedOutfit, conversation: Conversation, preface
   const partners = [answerGarments, otherGarments.filter(isBaseGarment), otherGarments].find(
     (garments) => garments.length > 0,
   );
-  const verb = subjects.length > 1 ? 'go' : inflect(subject, 'goes', 'go');
+  const verb = subjects.length > 1 ? 'go' : inflectForGarment(subject, 'goes', 'go');
   const occasion = request.event === null ? '' : `For ${request.event.label}, `;
   const text = joinSentences(
     preface,
@@ -99,7 +105,7 @@ export function answerCompatibility(
   const problem =
     getColorHarmony(first.colors[0], second.colors[0]) < 0
       ? colorVerdict
-      : `${formatGarment(dressier)} ${inflect(dressier, 'is', 'are')} much dressier than ${formatGarment(plainer)}`;
+      : `${formatGarment(dressier)} ${inflectForGarment(dressier, 'is', 'are')} much dressier than ${formatGarment(plainer)}`;
   const request = {
     ...plan.request,
     included: details.included.slice(0, 1),
@@ -112,7 +118,7 @@ function findObjection(
   garment: Garment,
   { outlook, request: { event }, unseasonableGarment }: PlannedOutfit,
 ): string | undefined {
-  const [name, verb] = [formatGarment(garment), inflect(garment, 'is', 'are')];
+  const [name, verb] = [formatGarment(garment), inflectForGarment(garment, 'is', 'are')];
   if (garment === unseasonableGarment) {
     return `it’s too ${outlook.tempMax < garment.minTemperature ? 'cold' : 'warm'} for ${name}`;
   }
@@ -142,7 +148,7 @@ export function answerSuitability(
   const isOptionalLayer = garment.slot === 'outerwear' && !isOuterwearNeeded(plan.criteria);
   const verdict = isOptionalLayer
     ? `You could do without a layer, but ${formatGarment(garment)} won’t be too warm.`
-    : `${formatGarment(garment)} ${inflect(garment, 'is', 'are')} a good call.`;
+    : `${formatGarment(garment)} ${inflectForGarment(garment, 'is', 'are')} a good call.`;
   return presentOutfit({ ...plan, requestedGarments: [] }, conversation, verdict);
 }
 

@@ -21,7 +21,7 @@ import {
   formatCount,
   formatGarments,
   formatUnownedGarment,
-  inflect,
+  inflectForGarment,
   joinSentences,
 } from '../wording/phrases.ts';
 
@@ -114,7 +114,7 @@ export function answerShopping(intent: IntentOf<'shopping'>, conversation: Conve
     .map((gap) => {
       const novelty = ownedTypes.has(getGarmentType(gap.garment))
         ? ''
-        : `, and you don’t have ${inflect(gap.garment, 'one', 'any')} yet`;
+        : `, and you don’t have ${inflectForGarment(gap.garment, 'one', 'any')} yet`;
       return `${formatUnownedGarment(gap.garment)} ${describeGain(gap)}${novelty}`;
     });
   const weatherLines =

@@ -18,7 +18,7 @@ import {
   formatPastDate,
   formatTimes,
   getNoun,
-  inflect,
+  inflectForGarment,
 } from '../wording/phrases.ts';
 
 const FORGOTTEN_DAY_COUNT = 90;
@@ -68,8 +68,8 @@ export function answerLastWorn({ reference }: IntentOf<'lastWorn'>, { today }: C
   }
   return createTextReply(
     garment.lastWorn === null
-      ? `You haven’t logged wearing ${formatGarment(garment)} yet. Ask me what goes with ${inflect(garment, 'it', 'them')}.`
-      : `You last wore ${formatGarment(garment)} ${formatPastDate(garment.lastWorn, today)}. You’ve worn ${inflect(garment, 'it', 'them')} ${formatTimes(garment.wearCount)} in all.`,
+      ? `You haven’t logged wearing ${formatGarment(garment)} yet. Ask me what goes with ${inflectForGarment(garment, 'it', 'them')}.`
+      : `You last wore ${formatGarment(garment)} ${formatPastDate(garment.lastWorn, today)}. You’ve worn ${inflectForGarment(garment, 'it', 'them')} ${formatTimes(garment.wearCount)} in all.`,
   );
 }
 

@@ -8,13 +8,13 @@ import { countDaysBetween, isAgainstDressCode } from '../engine/scoring.ts';
 import type { ItemReference } from '../intent/itemReferences.ts';
 import type { StylistReply } from '../stylist.ts';
 import {
-  capitalize,
+  capitalizeFirstLetter,
   formatDuration,
   formatGarment,
   formatGarments,
   formatList,
   getNoun,
-  inflect,
+  inflectForGarment,
   joinSentences,
 } from './phrases.ts';
 import { introduceOutlook } from './weatherPhrases.ts';
@@ -91,7 +91,7 @@ export function describeDressCode({
   const mismatches = mainGarments.filter((garment) => isAgainstDressCode(garment, event));
   const [mismatch] = mismatches;
   if (mismatch !== undefined) {
-    const verb = mismatches.length > 1 ? 'are' : inflect(mismatch, 'is', 'are');
+    const verb = mismatches.length > 1 ? 'are' : inflectForGarment(mismatch, 'is', 'are');
     const problem = mismatch.formality < event.formality ? 'casual' : 'dressy';
     const excuse = requestedGarments.length > 0 ? '' : ', but it’s the closest this closet gets';
     return `${formatGarments(mismatches)} ${verb} on the ${problem} side for ${event.label}${excuse}.`;
@@ -158,7 +158,7 @@ export function pickFreshReason(
   ...reasons: (string | undefined)[]
 ): string | undefined {
   const isRepeated = (reason: string) =>
-    messages.some(({ text, date }) => date === today && text.includes(capitalize(reason)));
+    messages.some(({ text, date }) => date === today && text.includes(capitalizeFirstLetter(reason)));
   return reasons.find((reason) => reason !== undefined && !isRepeated(reason));
 }
 

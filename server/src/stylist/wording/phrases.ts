@@ -26,7 +26,7 @@ export const CATEGORY_NOUNS: Record<Category, string> = {
   other: 'other pieces',
 };
 
-export function capitalize(text: string): string {
+export function capitalizeFirstLetter(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
@@ -97,23 +97,23 @@ function isPlural(garment: Garment): boolean {
 }
 
 /** Picks the form that agrees with `garment`: "the shirt goes", "the jeans go". */
-export function inflect(garment: Garment, singular: string, plural: string): string {
+export function inflectForGarment(garment: Garment, singular: string, plural: string): string {
   return isPlural(garment) ? plural : singular;
 }
 
 /** For a garment that the user does not own: "a white shirt", "black boots". */
 export function formatUnownedGarment(garment: Garment): string {
   const noun = getNoun(garment);
-  return inflect(garment, `${/^[aeiou]/.test(noun) ? 'an' : 'a'} ${noun}`, noun);
+  return inflectForGarment(garment, `${/^[aeiou]/.test(noun) ? 'an' : 'a'} ${noun}`, noun);
 }
 
 export function joinSentences(...sentences: (string | false | undefined)[]): string {
   return sentences
     .filter((sentence) => typeof sentence === 'string')
-    .map(capitalize)
+    .map(capitalizeFirstLetter)
     .join(' ');
 }
 
 export function formatBullets(heading: string, lines: string[]): string {
-  return [heading, ...lines.map((line) => `• ${capitalize(line)}`)].join('\n');
+  return [heading, ...lines.map((line) => `• ${capitalizeFirstLetter(line)}`)].join('\n');
 }
