@@ -38,7 +38,7 @@ export function StackHeader({ title, backAction = 'back', onBack, children }: Pr
 
 const styles = StyleSheet.create({
   header: { minHeight: 58, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 6 },
-  side: { flexGrow: 1, minWidth: sizes.touchTarget, flexDirection: 'row', alignItems: 'center' },
+  side: { flexGrow: 1, flexBasis: sizes.touchTarget, flexDirection: 'row', alignItems: 'center' },
   actions: { justifyContent: 'flex-end' },
   title: { flexShrink: 1 },
 });
