@@ -82,17 +82,6 @@ function WeatherSettingsForm({ onClose }: Pick<Props, 'onClose'>): ReactElement 
         isDisabled={locationStatus === 'locating'}
         onPress={handleDeviceLocationPress}
       />
-      {locationStatus === 'denied' && (
-        <Banner
-          icon="map-marker-off-outline"
-          message="Location access is off. Enter your city instead."
-          actionLabel="Open settings"
-          onPress={services.openSystemSettings}
-        />
-      )}
-      {locationStatus === 'unavailable' && (
-        <Banner icon="map-marker-question-outline" message="We couldn’t find you. Enter your city instead." />
-      )}
       <TextField
         label="City"
         icon="magnify"
@@ -107,6 +96,18 @@ function WeatherSettingsForm({ onClose }: Pick<Props, 'onClose'>): ReactElement 
         onChangeText={handleCityChange}
         onSubmitEditing={handleSubmit}
       />
+      {/* Below the field, which a banner above it would push under a small phone's keyboard. */}
+      {locationStatus === 'denied' && (
+        <Banner
+          icon="map-marker-off-outline"
+          message="Location access is off. Enter your city instead."
+          actionLabel="Open settings"
+          onPress={services.openSystemSettings}
+        />
+      )}
+      {locationStatus === 'unavailable' && (
+        <Banner icon="map-marker-question-outline" message="We couldn’t find you. Enter your city instead." />
+      )}
       <Field label="Temperature">
         <ChoiceChips
           choices={UNIT_CHOICES}
