@@ -1,4 +1,5 @@
 import type { BoundingBox } from '../types/uploads';
+import { clampValue } from './numbers';
 
 export const FULL_CROP: BoundingBox = { x: 0, y: 0, width: 1, height: 1 };
 export const CENTER_CROP: BoundingBox = { x: 0.2, y: 0.25, width: 0.6, height: 0.4 };
@@ -7,11 +8,6 @@ export const MIN_CROP_FRACTION = 0.06;
 export type CropCorner = { horizontalEdge: 'left' | 'right'; verticalEdge: 'top' | 'bottom' };
 
 // All lengths are fractions of the image. The worklets run on the UI thread during a drag.
-
-function clampValue(value: number, minimum: number, maximum: number): number {
-  'worklet';
-  return Math.max(minimum, Math.min(maximum, value));
-}
 
 export function moveCrop(crop: BoundingBox, deltaX: number, deltaY: number): BoundingBox {
   'worklet';
