@@ -1,11 +1,15 @@
 import { readFile } from 'node:fs/promises';
 import { Tensor } from 'onnxruntime-node';
 import { z } from 'zod';
-import { type Category, GARMENT_TYPES_BY_CATEGORY, type GarmentType } from '../items/vocabulary.ts';
+import {
+  type Category,
+  GARMENT_TYPES_BY_CATEGORY,
+  type GarmentType,
+  getCategory,
+} from '../items/vocabulary.ts';
 import type { RgbaImage } from './garmentAnalyzer.ts';
 import { createOnnxSession, getModelPath, runOnnxSession } from './onnxSession.ts';
 import { openRgbaImage } from './pixels.ts';
-import { getCategory } from './proposeFields.ts';
 
 const INPUT_SIZE = 96;
 const INPUT_PIXEL_COUNT = INPUT_SIZE * INPUT_SIZE;

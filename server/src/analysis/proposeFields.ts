@@ -1,9 +1,7 @@
 import {
-  CATEGORIES,
-  type Category,
   type Color,
-  GARMENT_TYPES_BY_CATEGORY,
   type GarmentType,
+  getCategory,
   type Occasion,
   OCCASIONS,
   type Season,
@@ -83,13 +81,6 @@ const TYPES_FORMAL_IN_A_FORMAL_COLOR: GarmentType[] = [
   'heels',
   'loafers',
 ];
-
-export function getCategory(garmentType: GarmentType): Category {
-  const category = CATEGORIES.find((candidate) =>
-    GARMENT_TYPES_BY_CATEGORY[candidate].some((type) => type === garmentType),
-  );
-  return category ?? 'other';
-}
 
 function proposeName(noun: string, colors: Color[]): string {
   const name = `${colors.slice(0, 2).join(' and ')} ${noun}`.trim();

@@ -1,5 +1,6 @@
 import type { AppDependencies } from '../dependencies.ts';
 import { createNotFoundError } from '../http/apiError.ts';
+import { isSaved } from '../items/itemFields.ts';
 import { enqueueJob } from '../jobs/job.ts';
 import { referenceMedia } from '../media/mediaRepository.ts';
 import { getQuotaStatus, reserveQuota } from '../quotas/dailyQuota.ts';
@@ -12,9 +13,7 @@ import { TRY_ON_QUOTA } from './tryOnQuota.ts';
 
 async function assertItemsAreSaved({ client, userId }: UserTransaction, itemIds: string[]): Promise<void> {
   const items = await findRecords(client, userId, 'item', itemIds);
-  const savedIds = items
-    .filter(({ status }) => status === 'active' || status === 'archived')
-    .map(({ id }) => id);
+  const savedIds = items.filter(isSaved).map(({ id }) => id);
   const missingId = itemIds.find((itemId) => !savedIds.includes(itemId));
   if (missingId) throw createNotFoundError('item', missingId);
 }

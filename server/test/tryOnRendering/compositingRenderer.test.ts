@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { decodeImage } from '../../src/analysis/pixels.ts';
-import { getCategory } from '../../src/analysis/proposeFields.ts';
+import { getCategory } from '../../src/items/vocabulary.ts';
 import type { GarmentType } from '../../src/items/vocabulary.ts';
 import { createCompositingRenderer } from '../../src/tryOn/rendering/compositingRenderer.ts';
 import type { TryOnGarment } from '../../src/tryOn/tryOnRenderer.ts';

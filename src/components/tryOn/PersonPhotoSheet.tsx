@@ -1,3 +1,4 @@
+import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatCount } from '../../domain/vocabulary';
@@ -39,6 +40,8 @@ export function PersonPhotoSheet({ isOpen, onAddPhoto, onClose }: Props): ReactE
     if (!photoToDelete) return;
     deleteRecords('tryOnJob', jobIdsToDelete);
     deleteRecords('personPhoto', [photoToDelete.id]);
+    // The photo would otherwise stay in the image cache until sign-out.
+    void Image.clearDiskCache();
     setPhotoToDelete(null);
   }
 

@@ -35,7 +35,7 @@ export function SelectionBox({ icon, title, caption, isLoading, onPress, childre
         )}
       </View>
       <AppText variant="bodyStrong">{title}</AppText>
-      <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+      <AppText variant="caption" color="textSecondary" numberOfLines={2}>
         {caption}
       </AppText>
     </Touchable>
