@@ -72,7 +72,7 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): Re
           <SettingsRow
             icon="thermometer"
             title="Temperature"
-            value={user.units === 'C' ? 'Celsius' : 'Fahrenheit'}
+            value={`°${user.units}`}
             onPress={() => setOpenSheet('weather')}
           />
           <SettingsRow
