@@ -29,7 +29,7 @@ it('shows the typed city and the temperature unit', async () => {
   });
 
   expect(screen.getByRole('button', { name: 'Location, Leeds' })).toBeVisible();
-  expect(screen.getByRole('button', { name: 'Temperature, Fahrenheit' })).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Temperature, °F' })).toBeVisible();
 });
 
 it('saves the chosen currency', async () => {
