@@ -87,6 +87,20 @@ describe('findGarmentRegions', () => {
     expect(measureBagConfidence(0.36)).toBeLessThan(0.5);
   });
 
+  it('is confident in a skirt that the parser took for a dress', () => {
+    const evidence = createEvidence(
+      [
+        { rowCount: 20, gray: 230, probabilities: { top: 1 } },
+        { rowCount: 30, gray: 40, probabilities: { dress: 0.95, bottom: 0.05 } },
+      ],
+      { top: 0.9, dress: 0.95, bottom: 0.02 },
+    );
+
+    const skirt = findGarmentRegions(evidence, labelOutfit(evidence)).find(({ label }) => label === 'bottom');
+
+    expect(skirt?.confidence).toBeGreaterThan(0.5);
+  });
+
   it('rates a small, certain region above the threshold', () => {
     expect(measureBagConfidence(0.95)).toBeGreaterThan(0.5);
   });

@@ -1,5 +1,5 @@
-/** A logistic regression of "this category is labelled in the photo", fitted on the training holdout. */
-const WEIGHTS = { bias: -2.5, meanProbability: 3, logAreaRatio: 1, presenceLogit: 0.4 };
+/** Logistic weights, chosen on the training holdout for F1 and checked there for calibration. */
+const WEIGHTS = { bias: -1.5, meanProbability: 2, logAreaRatio: 0.5, presenceLogit: 0.6 };
 /** A region this many times the minimum area gains nothing from being larger. */
 const MAX_AREA_RATIO = 4.5;
 const LOGIT_SMOOTHING = 0.02;

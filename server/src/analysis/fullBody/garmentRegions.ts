@@ -1,6 +1,6 @@
 import { findConnectedComponents, removeSmallComponents } from '../connectedComponents.ts';
 import type { Mask } from '../pixels.ts';
-import { computeConfidence } from './confidence.ts';
+import { computeConfidence, type RegionEvidence } from './confidence.ts';
 import { countPixels, type LabelMap, OUTSIDE_MATTE, selectLabels } from './labelMap.ts';
 import { GARMENT_LABELS, type GarmentLabel, LABEL, LABEL_COUNT } from './labels.ts';
 import type { ParsedPerson } from './personParsing.ts';
@@ -14,8 +14,8 @@ const MIN_AREA_FRACTION: Record<GarmentLabel, number> = {
   shoes: 0.008,
   bag: 0.008,
   hat: 0.012,
-  belt: 0.008,
-  scarf: 0.03,
+  belt: 0.02,
+  scarf: 0.05,
 };
 /** A region below this share of its minimum area is not worth a cutout. */
 const MIN_CANDIDATE_AREA_RATIO = 0.6;
@@ -59,6 +59,22 @@ function fillHoles(mask: Mask, labelMap: LabelMap): Mask {
   };
 }
 
+function measureEvidence(
+  { labels, presence }: Pick<ParsedPerson, 'labels' | 'presence'>,
+  region: Mask,
+  channels: number[],
+): Omit<RegionEvidence, 'areaRatio'> {
+  let probabilitySum = 0;
+  region.data.forEach((coverage, pixel) => {
+    if (coverage === 0) return;
+    for (const channel of channels) probabilitySum += labels.data[pixel * LABEL_COUNT + channel]!;
+  });
+  const meanProbability = probabilitySum / countPixels(region, 255);
+  // Hats, belts and scarves have no whole-image output.
+  const presenceProbability = Math.max(...channels.map((channel) => presence[channel] ?? meanProbability));
+  return { meanProbability, presenceProbability };
+}
+
 /** Returns one region per garment label that is present, so a pair of shoes is one region. */
 export function findGarmentRegions(
   person: Pick<ParsedPerson, 'labels' | 'presence'>,
@@ -66,23 +82,16 @@ export function findGarmentRegions(
 ): GarmentRegion[] {
   const personArea =
     labelMap.data.length - countPixels(labelMap, OUTSIDE_MATTE) - countPixels(labelMap, LABEL.background);
+  const hasDress = countPixels(labelMap, LABEL.dress) > MIN_AREA_FRACTION.dress * personArea;
   return GARMENT_LABELS.flatMap((label) => {
     const pieces = removeSmallComponents(selectLabels(labelMap, [label]), 1, MIN_COMPONENT_AREA_RATIO);
     const components = label === 'shoes' ? keepLowestPair(pieces) : pieces;
     const area = countPixels(components, 255);
     const areaRatio = area / personArea / MIN_AREA_FRACTION[label];
     if (area === 0 || areaRatio < MIN_CANDIDATE_AREA_RATIO) return [];
-    let probabilitySum = 0;
-    components.data.forEach((coverage, pixel) => {
-      if (coverage > 0) probabilitySum += person.labels.data[pixel * LABEL_COUNT + LABEL[label]]!;
-    });
-    const meanProbability = probabilitySum / area;
-    const confidence = computeConfidence({
-      meanProbability,
-      areaRatio,
-      // Hats, belts and scarves have no whole-image output.
-      presenceProbability: person.presence[LABEL[label]] ?? meanProbability,
-    });
+    // Without a dress in the outfit, the evidence for one supports the skirt that was taken for it.
+    const channels = label === 'bottom' && !hasDress ? [LABEL.bottom, LABEL.dress] : [LABEL[label]];
+    const confidence = computeConfidence({ ...measureEvidence(person, components, channels), areaRatio });
     return [{ label, mask: fillHoles(components, labelMap), confidence }];
   });
 }

@@ -12,7 +12,7 @@ const MIN_MATTE_COVERAGE = 128;
 const LABEL_WEIGHTS = new Float32Array(LABEL_COUNT)
   .fill(1)
   .with(LABEL.background, 0.25)
-  .with(LABEL.skin, 1.6);
+  .with(LABEL.skin, 1.3);
 
 /** One LABEL index or OUTSIDE_MATTE per pixel, row by row. */
 export type LabelMap = { data: Uint8Array; width: number; height: number };

@@ -27,7 +27,7 @@ const PIXEL_EVIDENCE_WEIGHT = 10;
 /** More labels always explain more pixels, so each one has to pay for itself. */
 const LABEL_COST = 0.5;
 /** Lets a clear glimpse of another garment, such as a collar under a coat, keep its own label. */
-const OUTSIDE_OUTFIT_WEIGHT = 0.2;
+const OUTSIDE_OUTFIT_WEIGHT = 0.1;
 /** The highest that a waistband sits, in fractions of the person's height from the top. */
 const WAIST_LEVEL = 0.3;
 const MAX_SKIRT_SHARE_ABOVE_WAIST = 0.05;
