@@ -3,6 +3,7 @@ import type { HumanParser } from '../../src/analysis/fullBody/humanParser.ts';
 import { LABEL, type Label, LABEL_COUNT } from '../../src/analysis/fullBody/labels.ts';
 import type { RgbaImage } from '../../src/analysis/garmentAnalyzer.ts';
 import type { MatteModel } from '../../src/analysis/matteModel.ts';
+import { openImage, readRgbaImage } from '../../src/analysis/pixels.ts';
 
 export type Rgb = [number, number, number];
 
@@ -68,7 +69,8 @@ export function findNearestColor<Name extends string>(
 
 export function createFakeMatteModel(): MatteModel {
   return {
-    async computeMatte(image) {
+    async computeMatte(source) {
+      const image = await readRgbaImage(openImage(source));
       const data = Uint8Array.from({ length: image.width * image.height }, (_, index) =>
         findNearestColor(FIGURE_COLORS, image, index) === 'background' ? 0 : 255,
       );
