@@ -15,7 +15,7 @@ const COLOR_REGIONS: ColorRegion[] = [
   { name: 'blue', hue: BLUE_HUES, chroma: [0.018, 1], lightness: [0.4, 0.72] },
 
   { name: 'black', chroma: [0, 0.026], lightness: [0, 0.39] },
-  { name: 'cream', hue: [65, 115], chroma: [0.026, 0.065], lightness: [0.87, 2] },
+  { name: 'cream', hue: [65, 115], chroma: [0.026, 0.065], lightness: [0.85, 2] },
   { name: 'white', chroma: [0, 0.026], lightness: [0.8, 2] },
   { name: 'gray', chroma: [0, 0.022] },
 
