@@ -1,11 +1,11 @@
 import { findConnectedComponents } from '../../analysis/connectedComponents.ts';
 import type { Mask } from '../../analysis/pixels.ts';
 import {
-  clamp,
+  clampValue,
   findMedian,
   getCenter,
   getEdge,
-  interpolate,
+  interpolateLinear,
   interpolatePoints,
   measureDistance,
   type Point,
@@ -93,7 +93,7 @@ export function estimateArm(
   const followOutline = (y: number, radius: number): Point => {
     const outline = getEdge(findExtent(silhouette, y) ?? torso.shoulders, side);
     const offset = (outline - shoulder.x) * side - radius * height;
-    return { x: shoulder.x + side * clamp(offset, -0.03 * height, 0.12 * height), y };
+    return { x: shoulder.x + side * clampValue(offset, -0.03 * height, 0.12 * height), y };
   };
   const elbow = sampleRange(levels.shoulder + 0.165 * height, levels.shoulder + 0.2 * height, 4)
     .map((y) => followOutline(y, UPPER_ARM_RADIUS))
@@ -130,13 +130,15 @@ export function createArmSurface(arm: Arm, height: number, length: number, ease:
   const capLength = 0.1;
   return (u, v) => {
     // Negative fractions form the rounded cap above the shoulder joint.
-    const fraction = interpolate(-capLength, length, v ** 1.4);
+    const fraction = interpolateLinear(-capLength, length, v ** 1.4);
     const center = getArmCenter(arm, fraction);
     const [behind, ahead] = [getArmCenter(arm, fraction - 0.08), getArmCenter(arm, fraction + 0.08)];
     const angle = Math.atan2(ahead.y - behind.y, ahead.x - behind.x);
     const cap = Math.sqrt(1 - 0.95 * Math.min(0, fraction / capLength) ** 2);
     const radius =
-      (interpolate(UPPER_ARM_RADIUS, WRIST_RADIUS, smoothStep(0.3, 1.1, fraction)) + ease) * height * cap;
+      (interpolateLinear(UPPER_ARM_RADIUS, WRIST_RADIUS, smoothStep(0.3, 1.1, fraction)) + ease) *
+      height *
+      cap;
     const offset = (1 - 2 * u) * radius * arm.side;
     return {
       x: center.x + Math.sin(angle) * offset - arm.side * (1 - cap) * UPPER_ARM_RADIUS * height * 0.6,

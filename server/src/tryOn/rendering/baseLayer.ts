@@ -8,7 +8,7 @@ import {
   createProfileSurface,
   createSpan,
   findMedian,
-  interpolate,
+  interpolateLinear,
   type Profile,
   smoothStep,
   type Surface,
@@ -57,7 +57,10 @@ function createSkinTexture({ photo, body }: Canvas): RgbaImage {
 function createNeck({ face, neckX, shoulder, height }: Body): Surface {
   const [top, bottom] = [shoulder - 0.07 * height, shoulder + 0.02 * height];
   const getSpan: Profile = (y) =>
-    createSpan(interpolate(face.left + face.width / 2, neckX, smoothStep(top, bottom, y)), 0.028 * height);
+    createSpan(
+      interpolateLinear(face.left + face.width / 2, neckX, smoothStep(top, bottom, y)),
+      0.028 * height,
+    );
   return createProfileSurface(getSpan, top, bottom);
 }
 

@@ -2,7 +2,7 @@ import { type LabelMap, selectLabels } from '../../analysis/fullBody/labelMap.ts
 import type { ParsedPerson } from '../../analysis/fullBody/personParsing.ts';
 import { findMaskBounds, type Mask, type PixelRectangle } from '../../analysis/pixels.ts';
 import { type Arm, estimateArm, findArmSkin, selectHands } from './arms.ts';
-import { clamp, findMedian, getCenter, sampleRange, SIDES } from './geometry.ts';
+import { clampValue, findMedian, getCenter, sampleRange, SIDES } from './geometry.ts';
 import { estimateLeg, type Leg } from './legs.ts';
 import { filterMask, findRuns, uniteMasks } from './maskRows.ts';
 import { createPhotoLabelMap } from './photoLabelMap.ts';
@@ -34,7 +34,7 @@ function estimateFace(skin: Mask, levels: Levels, torso: Torso): PixelRectangle 
   const forehead = findMaskBounds(
     filterMask(skin, (x, y) => y < shoulder && Math.abs(x - center) < width / 4),
   );
-  const top = clamp(forehead?.top ?? 0, shoulder - 0.15 * height, shoulder - 0.11 * height);
+  const top = clampValue(forehead?.top ?? 0, shoulder - 0.15 * height, shoulder - 0.11 * height);
   return { left: center - width / 2, top, width, height: faceHeight };
 }
 

@@ -1,7 +1,7 @@
 import type { RgbaImage } from '../../analysis/garmentAnalyzer.ts';
 import { extractAlpha, type Mask, openMask, readMask } from '../../analysis/pixels.ts';
 import type { Body } from './body.ts';
-import { interpolate, smoothStep } from './geometry.ts';
+import { interpolateLinear, smoothStep } from './geometry.ts';
 import { blurMask } from './maskFilters.ts';
 import { NEUTRAL_SHADE } from './shading.ts';
 import { type Panel, warpPanels } from './warping.ts';
@@ -21,7 +21,7 @@ export function copyPixels({ image }: Canvas, source: RgbaImage, mask: Mask): vo
     const opacity = mask.data[index]! / 255;
     if (opacity === 0) continue;
     for (let offset = index * 4; offset < index * 4 + 3; offset++) {
-      image.data[offset] = interpolate(image.data[offset]!, source.data[offset]!, opacity);
+      image.data[offset] = interpolateLinear(image.data[offset]!, source.data[offset]!, opacity);
     }
   }
 }
@@ -58,11 +58,11 @@ export async function drawPanels(
     const opacity = (alpha.data[index]! / 255) * smoothStep(120, 250, edge.data[index]!) * clipOpacity;
     const shadow = clip ? 1 : 1 - SHADOW_OPACITY * inset * (body.matte.data[index]! / 255) * inset * 2;
     const light =
-      interpolate(EDGE_BRIGHTNESS, 1.04, smoothStep(0.2, 1, inset)) *
+      interpolateLinear(EDGE_BRIGHTNESS, 1.04, smoothStep(0.2, 1, inset)) *
       (shading ? shading.data[index]! / NEUTRAL_SHADE : 1);
     for (let offset = index * 4; offset < index * 4 + 3; offset++) {
       const color = Math.min(255, layer.data[offset]! * light);
-      image.data[offset] = interpolate(image.data[offset]! * shadow, color, opacity);
+      image.data[offset] = interpolateLinear(image.data[offset]! * shadow, color, opacity);
     }
   }
 }

@@ -1,5 +1,5 @@
 import type { Body } from './body.ts';
-import { clamp, type Profile, sampleRange, smoothProfile } from './geometry.ts';
+import { clampValue, type Profile, sampleRange, smoothProfile } from './geometry.ts';
 
 const MIN_FLARE = 0.03;
 const MAX_FLARE = 0.22;
@@ -12,7 +12,7 @@ export function createDrapeProfile(body: Body, hem: number, flare: number): Prof
   const { torso, legs, hip, shoulder } = body;
   const profile: Profile = (y) => {
     if (y <= hip) return torso.profile(y);
-    const spread = clamp(flare, MIN_FLARE, MAX_FLARE) * (y - hip);
+    const spread = clampValue(flare, MIN_FLARE, MAX_FLARE) * (y - hip);
     let { left, right } = torso.profile(hip);
     [left, right] = [left - spread, right + spread];
     // Cloth falls in a straight line from the hip to whatever pushes it outward lower down.

@@ -13,22 +13,22 @@ export type Surface = (u: number, v: number) => Point;
 export type Side = -1 | 1;
 export const SIDES = [-1, 1] as const;
 
-export function clamp(value: number, min: number, max: number): number {
+export function clampValue(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
 }
 
-export function interpolate(start: number, end: number, fraction: number): number {
+export function interpolateLinear(start: number, end: number, fraction: number): number {
   return start + (end - start) * fraction;
 }
 
 /** Rises smoothly from 0 at `start` to 1 at `end`. */
 export function smoothStep(start: number, end: number, value: number): number {
-  const fraction = clamp((value - start) / (end - start), 0, 1);
+  const fraction = clampValue((value - start) / (end - start), 0, 1);
   return fraction * fraction * (3 - 2 * fraction);
 }
 
 export function interpolatePoints(start: Point, end: Point, fraction: number): Point {
-  return { x: interpolate(start.x, end.x, fraction), y: interpolate(start.y, end.y, fraction) };
+  return { x: interpolateLinear(start.x, end.x, fraction), y: interpolateLinear(start.y, end.y, fraction) };
 }
 
 export function measureDistance(first: Point, second: Point): number {
@@ -53,8 +53,8 @@ export function createSpan(center: number, halfWidth: number): Span {
 
 export function interpolateSpans(start: Span, end: Span, fraction: number): Span {
   return {
-    left: interpolate(start.left, end.left, fraction),
-    right: interpolate(start.right, end.right, fraction),
+    left: interpolateLinear(start.left, end.left, fraction),
+    right: interpolateLinear(start.right, end.right, fraction),
   };
 }
 
@@ -78,7 +78,7 @@ export function findMedianSpan(spans: (Span | undefined)[]): Span | undefined {
 
 /** Returns `count` evenly spaced values from `start` to `end`. */
 export function sampleRange(start: number, end: number, count: number): number[] {
-  return Array.from({ length: count }, (_, index) => interpolate(start, end, index / (count - 1)));
+  return Array.from({ length: count }, (_, index) => interpolateLinear(start, end, index / (count - 1)));
 }
 
 const PROFILE_SAMPLE_COUNT = 40;
@@ -98,7 +98,7 @@ export function smoothProfile(profile: Profile, top: number, bottom: number): Pr
   const samples = sampleRange(top, bottom, PROFILE_SAMPLE_COUNT).map(profile);
   const spans = filterSpans(filterSpans(samples, findMedian), findMean);
   return (y) => {
-    const position = clamp((y - top) / Math.max(bottom - top, 1), 0, 1) * (spans.length - 1);
+    const position = clampValue((y - top) / Math.max(bottom - top, 1), 0, 1) * (spans.length - 1);
     const index = Math.floor(position);
     return interpolateSpans(spans[index]!, spans[Math.ceil(position)]!, position - index);
   };
@@ -111,8 +111,8 @@ export function widenProfile(profile: Profile, margin: number): Profile {
 /** Returns the part of `profile` from `top` to `bottom`. `sag` curves the bottom edge like a hem. */
 export function createProfileSurface(profile: Profile, top: number, bottom: number, sag = 0): Surface {
   return (u, v) => {
-    const y = interpolate(top, bottom, v);
+    const y = interpolateLinear(top, bottom, v);
     const { left, right } = profile(y);
-    return { x: interpolate(left, right, u), y: y + sag * v * 4 * u * (1 - u) };
+    return { x: interpolateLinear(left, right, u), y: y + sag * v * 4 * u * (1 - u) };
   };
 }

@@ -1,6 +1,6 @@
 import type { RgbaImage } from '../../analysis/garmentAnalyzer.ts';
 import type { Mask } from '../../analysis/pixels.ts';
-import { getWidth, interpolate, smoothStep, type Span } from './geometry.ts';
+import { getWidth, interpolateLinear, smoothStep, type Span } from './geometry.ts';
 import { findRuns } from './maskRows.ts';
 
 /** Returns the column `distance` pixels into `run` from its left edge, reflecting at both ends. */
@@ -21,7 +21,7 @@ function fillRow(row: Buffer, runs: Span[]): void {
       for (let channel = 0; channel < 3; channel++) {
         const first = row[(fromBefore ?? fromAfter ?? x) * 4 + channel]!;
         const second = row[(fromAfter ?? fromBefore ?? x) * 4 + channel]!;
-        row[x * 4 + channel] = interpolate(first, second, weight);
+        row[x * 4 + channel] = interpolateLinear(first, second, weight);
       }
     }
   }

@@ -1,12 +1,12 @@
 import type { Mask } from '../../analysis/pixels.ts';
 import {
-  clamp,
+  clampValue,
   createSpan,
   findMedian,
   getCenter,
   getWidth,
   halveSpan,
-  interpolate,
+  interpolateLinear,
   interpolateSpans,
   type Profile,
   sampleRange,
@@ -27,9 +27,9 @@ const BARE_RADII = [0.048, 0.045, 0.039, 0.032, 0.031, 0.032, 0.026, 0.019, 0.01
 const MAX_LOOSENESS = 0.02;
 
 export function getBareLegRadius({ height, crotch, ankle }: Levels, y: number): number {
-  const position = clamp((y - crotch) / (ankle - crotch), 0, 1) * (BARE_RADII.length - 1);
+  const position = clampValue((y - crotch) / (ankle - crotch), 0, 1) * (BARE_RADII.length - 1);
   const index = Math.floor(position);
-  return height * interpolate(BARE_RADII[index]!, BARE_RADII[Math.ceil(position)]!, position - index);
+  return height * interpolateLinear(BARE_RADII[index]!, BARE_RADII[Math.ceil(position)]!, position - index);
 }
 
 /** Returns the leg's span in row `y`, or undefined when the row does not show the legs. */
@@ -66,13 +66,17 @@ function fitBones(rows: Row[], levels: Levels, hipX: number): (y: number) => num
   const { height, crotch, knee, ankle } = levels;
   const lowestRow = rows.at(-1);
   const ankleX = findJoint(rows, ankle, height) ?? (lowestRow ? getCenter(lowestRow.span) : hipX);
-  const straightX = interpolate(hipX, ankleX, (knee - crotch) / (ankle - crotch));
+  const straightX = interpolateLinear(hipX, ankleX, (knee - crotch) / (ankle - crotch));
   const maxBend = 0.05 * height;
-  const kneeX = clamp(findJoint(rows, knee, height) ?? straightX, straightX - maxBend, straightX + maxBend);
+  const kneeX = clampValue(
+    findJoint(rows, knee, height) ?? straightX,
+    straightX - maxBend,
+    straightX + maxBend,
+  );
   return (y) =>
     y < knee
-      ? interpolate(hipX, kneeX, (y - crotch) / (knee - crotch))
-      : interpolate(kneeX, ankleX, (y - knee) / (ankle - knee));
+      ? interpolateLinear(hipX, kneeX, (y - crotch) / (knee - crotch))
+      : interpolateLinear(kneeX, ankleX, (y - knee) / (ankle - knee));
 }
 
 /** Rows that `covering` (a dress or a coat) hides get a leg of usual proportions. */
@@ -91,8 +95,8 @@ export function estimateLeg(trunk: Mask, covering: Mask, levels: Levels, torso: 
     if (!measured) return bare;
     const deviation = MAX_DEVIATION * height;
     return {
-      left: clamp(measured.left, bare.left - deviation, bare.left + deviation / 2),
-      right: clamp(measured.right, bare.right - deviation / 2, bare.right + deviation),
+      left: clampValue(measured.left, bare.left - deviation, bare.left + deviation / 2),
+      right: clampValue(measured.right, bare.right - deviation / 2, bare.right + deviation),
     };
   };
   const joinToHips = (leg: Profile): Profile =>

@@ -3,7 +3,7 @@ import type { Body } from './body.ts';
 import { createDrapeProfile } from './drape.ts';
 import type { Fabric } from './fabric.ts';
 import {
-  clamp,
+  clampValue,
   createProfileSurface,
   createSpan,
   getCenter,
@@ -51,7 +51,7 @@ function estimateLength({ mask }: Fabric, body: Body): number {
 function fitSkirt(body: Body, fabric: Fabric): Panel[] {
   const { mask } = fabric;
   const { height, waist, crotch, ankle } = body;
-  const hem = clamp(waist + estimateLength(fabric, body), crotch + 0.08 * height, ankle - 0.04 * height);
+  const hem = clampValue(waist + estimateLength(fabric, body), crotch + 0.08 * height, ankle - 0.04 * height);
   const outline = smoothProfile((y) => traceOutline(mask, y), 0.08 * mask.height, 0.85 * mask.height);
   const flare = (getWidth(outline(mask.height)) - getWidth(outline(0.3 * mask.height))) / (2 * mask.height);
   const drape = widenProfile(createDrapeProfile(body, hem, flare), EASE * height);
@@ -68,7 +68,9 @@ export function fitTrouserLegs(body: Body, fabric: Fabric, sourceTop = SOURCE_TO
   const { mask } = fabric;
   const { height, waist, crotch, knee, ankle } = body;
   const isShorts = fabric.garmentType === 'shorts';
-  const hem = isShorts ? clamp(waist + estimateLength(fabric, body), crotch + 0.045 * height, knee) : ankle;
+  const hem = isShorts
+    ? clampValue(waist + estimateLength(fabric, body), crotch + 0.045 * height, knee)
+    : ankle;
   return body.legs.map(({ side, profile }) => {
     const trouserLeg: Profile = (y) => {
       const minRadius =

@@ -1,11 +1,11 @@
 import type { Mask } from '../../analysis/pixels.ts';
-import { clamp, getWidth, type Span } from './geometry.ts';
+import { clampValue, getWidth, type Span } from './geometry.ts';
 
 const MIN_COVERAGE = 128;
 
 /** Returns the covered intervals of row `y`, widest first. */
 export function findRuns({ data, width, height }: Mask, y: number): Span[] {
-  const rowStart = clamp(Math.round(y), 0, height - 1) * width;
+  const rowStart = clampValue(Math.round(y), 0, height - 1) * width;
   const runs: Span[] = [];
   for (let x = 0; x < width; x++) {
     if (data[rowStart + x]! < MIN_COVERAGE) continue;
@@ -40,10 +40,11 @@ export function findFirstWideRow(mask: Mask, top: number, bottom: number, minWid
 /** Returns the part of `mask` where `isKept` holds. */
 export function filterMask(mask: Mask, isKept: (x: number, y: number, index: number) => boolean): Mask {
   const data = new Uint8Array(mask.data.length);
-  for (let index = 0; index < data.length; index++) {
-    const coverage = mask.data[index]!;
-    if (coverage > 0 && isKept(index % mask.width, Math.floor(index / mask.width), index))
-      data[index] = coverage;
+  const { data: coverage, width, height } = mask;
+  for (let y = 0, index = 0; y < height; y++) {
+    for (let x = 0; x < width; x++, index++) {
+      if (coverage[index] !== 0 && isKept(x, y, index)) data[index] = coverage[index]!;
+    }
   }
   return { ...mask, data };
 }

@@ -1,12 +1,12 @@
 import { type LabelMap, selectLabels } from '../../analysis/fullBody/labelMap.ts';
 import { findMaskBounds, type Mask, type PixelRectangle } from '../../analysis/pixels.ts';
 import {
-  clamp,
+  clampValue,
   createSpan,
   findMedianSpan,
   getCenter,
   getWidth,
-  interpolate,
+  interpolateLinear,
   interpolateSpans,
   type Profile,
   sampleRange,
@@ -47,7 +47,7 @@ function estimateStandingHeight(labelMap: LabelMap, bounds: PixelRectangle): num
   if (!isCutOff || (shoeBounds && shoeBounds.height > bounds.height * 0.04)) return bounds.height;
   const clothes = selectLabels(labelMap, ['top', 'dress', 'outerwear']);
   const shoulder = findFirstWideRow(clothes, bounds.top, bottom, bounds.width * 0.4);
-  return clamp((shoulder - bounds.top) / HEAD_AND_NECK_HEIGHT, bounds.height, bounds.height * 2.5);
+  return clampValue((shoulder - bounds.top) / HEAD_AND_NECK_HEIGHT, bounds.height, bounds.height * 2.5);
 }
 
 /** `silhouette` is the person without hair, headwear and bags. */
@@ -57,7 +57,7 @@ export function estimateLevels(labelMap: LabelMap, silhouette: Mask, bounds: Pix
   const [searchTop, searchBottom] = [bounds.top + 0.15 * height, bounds.top + 0.2 * height];
   const shoulder =
     findFirstWideRow(silhouette, searchTop, searchBottom, MIN_SHOULDER_WIDTH * height) - 0.012 * height;
-  const getLevel = (fraction: number): number => interpolate(shoulder, floor, fraction);
+  const getLevel = (fraction: number): number => interpolateLinear(shoulder, floor, fraction);
   return {
     height,
     shoulder,
@@ -77,7 +77,7 @@ export function estimateTorso(silhouette: Mask, trunk: Mask, levels: Levels, bou
   const measuredShoulders =
     findMedianSpan(shoulderRows.map((y) => findExtent(silhouette, y))) ??
     createSpan(bounds.left + bounds.width / 2, 0);
-  const shoulderRadius = clamp(getWidth(measuredShoulders) / 2, 0.09 * height, 0.155 * height);
+  const shoulderRadius = clampValue(getWidth(measuredShoulders) / 2, 0.09 * height, 0.155 * height);
   const shoulders = createSpan(getCenter(measuredShoulders), shoulderRadius);
 
   const hipRows = sampleRange(hip, crotch + 0.04 * height, 7).filter((y) => measureExtent(trunk, y) > 0);
@@ -96,8 +96,8 @@ export function estimateTorso(silhouette: Mask, trunk: Mask, levels: Levels, bou
     const run = findRuns(trunk, y).find(({ left, right }) => left <= center && center <= right) ?? limit;
     const maxInset = getWidth(limit) * 0.14 * smoothStep(shoulder + 0.06 * height, waist, y);
     return {
-      left: clamp(run.left, limit.left, limit.left + maxInset),
-      right: clamp(run.right, limit.right - maxInset, limit.right),
+      left: clampValue(run.left, limit.left, limit.left + maxInset),
+      right: clampValue(run.right, limit.right - maxInset, limit.right),
     };
   };
   return { shoulders, profile: smoothProfile(followOutline, shoulder, hip + 0.02 * height) };

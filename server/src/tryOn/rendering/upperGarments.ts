@@ -3,11 +3,11 @@ import type { Body } from './body.ts';
 import { createDrapeProfile } from './drape.ts';
 import type { Fabric } from './fabric.ts';
 import {
-  clamp,
+  clampValue,
   createProfileSurface,
   getCenter,
   getWidth,
-  interpolate,
+  interpolateLinear,
   type Point,
   type Profile,
   smoothStep,
@@ -54,9 +54,13 @@ function chooseHem(body: Body, { category, garmentType }: Fabric, pattern: Upper
   const hem = shoulder + ((pattern.hem - pattern.shoulder) / pattern.chestWidth) * FLAT_CHEST_WIDTH * height;
   if (garmentType === 'jumpsuit') return hip;
   if (category === 'dress')
-    return clamp(interpolate(shoulder, hem, DRESS_SCALE), crotch + 0.08 * height, ankle - 0.04 * height);
-  if (garmentType === 'coat') return clamp(hem, crotch + 0.08 * height, knee + 0.08 * height);
-  return clamp(
+    return clampValue(
+      interpolateLinear(shoulder, hem, DRESS_SCALE),
+      crotch + 0.08 * height,
+      ankle - 0.04 * height,
+    );
+  if (garmentType === 'coat') return clampValue(hem, crotch + 0.08 * height, knee + 0.08 * height);
+  return clampValue(
     hem,
     hip - 0.015 * height,
     category === 'outerwear' ? crotch + 0.02 * height : crotch - 0.02 * height,
@@ -92,12 +96,12 @@ function createFrontPanels(body: Body, fabric: Fabric, pattern: UpperPattern, is
   const getOpacity = (point: Point, textureOpacity: number): number => {
     if (isInNeckOpening(body, point)) return 0;
     if (isOpen) {
-      const center = interpolate(
+      const center = interpolateLinear(
         body.neckX,
         getCenter(profile(point.y)),
         smoothStep(shoulder, waist, point.y),
       );
-      const radius = OPEN_FRONT_RADIUS * height * interpolate(1, 1.35, smoothStep(waist, hem, point.y));
+      const radius = OPEN_FRONT_RADIUS * height * interpolateLinear(1, 1.35, smoothStep(waist, hem, point.y));
       return Math.abs(point.x - center) < radius ? 0 : 1;
     }
     // Straps and armholes keep the cutout's own shape.

@@ -2,14 +2,14 @@ import type { Mask } from '../../analysis/pixels.ts';
 import type { GarmentType } from '../../items/vocabulary.ts';
 import type { Fabric } from './fabric.ts';
 import {
-  clamp,
+  clampValue,
   createSpan,
   findMedian,
   findMedianSpan,
   getCenter,
   getEdge,
   getWidth,
-  interpolate,
+  interpolateLinear,
   interpolateSpans,
   type Profile,
   sampleRange,
@@ -81,7 +81,7 @@ export function measureUpperPattern(fabric: Fabric): UpperPattern {
     return { left: Math.max(left, center - maxRadius), right: Math.min(right, center + maxRadius) };
   });
   const profile: Profile = (y) => {
-    const position = clamp((2 * (y - armpit)) / (0.84 * mask.height - armpit), 0, 2);
+    const position = clampValue((2 * (y - armpit)) / (0.84 * mask.height - armpit), 0, 2);
     return position < 1
       ? interpolateSpans(chest!, waist!, position)
       : interpolateSpans(waist!, hem!, position - 1);
@@ -98,10 +98,10 @@ export function measureUpperPattern(fabric: Fabric): UpperPattern {
 export function createSleeveSource({ mask }: Fabric, pattern: UpperPattern, side: Side): Surface {
   const { shoulder, hem, chestWidth, sleeves } = pattern;
   const top = shoulder + 0.12 * chestWidth;
-  const cuff = clamp(top + (sleeves === 'long' ? 1.15 : 0.3) * chestWidth, top, 0.9 * hem);
+  const cuff = clampValue(top + (sleeves === 'long' ? 1.15 : 0.3) * chestWidth, top, 0.9 * hem);
   const outline = smoothProfile((y) => findExtent(mask, y) ?? pattern.profile(y), top, cuff);
   return (u, v) => {
-    const y = interpolate(top, cuff, v ** 1.4);
-    return { x: getEdge(outline(y), side) - side * chestWidth * interpolate(0.02, 0.24, u), y };
+    const y = interpolateLinear(top, cuff, v ** 1.4);
+    return { x: getEdge(outline(y), side) - side * chestWidth * interpolateLinear(0.02, 0.24, u), y };
   };
 }

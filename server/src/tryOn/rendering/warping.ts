@@ -1,5 +1,5 @@
 import type { RgbaImage } from '../../analysis/garmentAnalyzer.ts';
-import { clamp, interpolate, type Point, sampleRange, type Surface } from './geometry.ts';
+import { clampValue, interpolateLinear, type Point, sampleRange, type Surface } from './geometry.ts';
 
 const MESH_COLUMN_COUNT = 17;
 const MESH_ROW_COUNT = 41;
@@ -16,15 +16,19 @@ type Vertex = { source: Point; target: Point };
 
 /** Writes the bilinear RGBA sample at (`x`, `y`) into `sample`. */
 function sampleTexture({ data, width, height }: RgbaImage, x: number, y: number, sample: Float32Array): void {
-  const column = clamp(x - 0.5, 0, width - 1);
-  const row = clamp(y - 0.5, 0, height - 1);
-  const [left, right] = [Math.floor(column) * 4, Math.ceil(column) * 4];
-  const [upper, lower] = [Math.floor(row) * width * 4, Math.ceil(row) * width * 4];
+  const column = clampValue(x - 0.5, 0, width - 1);
+  const row = clampValue(y - 0.5, 0, height - 1);
+  const left = Math.floor(column) * 4;
+  const right = Math.ceil(column) * 4;
+  const upper = Math.floor(row) * width * 4;
+  const lower = Math.ceil(row) * width * 4;
+  const columnFraction = column - Math.floor(column);
+  const rowFraction = row - Math.floor(row);
   for (let channel = 0; channel < 4; channel++) {
-    sample[channel] = interpolate(
-      interpolate(data[upper + left + channel]!, data[upper + right + channel]!, column % 1),
-      interpolate(data[lower + left + channel]!, data[lower + right + channel]!, column % 1),
-      row % 1,
+    sample[channel] = interpolateLinear(
+      interpolateLinear(data[upper + left + channel]!, data[upper + right + channel]!, columnFraction),
+      interpolateLinear(data[lower + left + channel]!, data[lower + right + channel]!, columnFraction),
+      rowFraction,
     );
   }
 }
@@ -69,7 +73,8 @@ function drawTriangle(
         sample,
       );
       sample[3] = 255 * (panel.getOpacity?.(point, sample[3]! / 255) ?? 1);
-      layer.data.set(sample, (y * layer.width + x) * 4);
+      const offset = (y * layer.width + x) * 4;
+      for (let channel = 0; channel < 4; channel++) layer.data[offset + channel] = sample[channel]!;
     }
   }
 }
