@@ -45,7 +45,9 @@ def measure_category_accuracy(network: GarmentNetwork, data_directory: Path) -> 
     return (predictions == CATEGORY_INDICES[type_indices]).float().mean().item()
 
 
-def train_network(data_directory: Path, checkpoint_path: Path, epoch_count: int) -> GarmentNetwork:
+def train_network(
+    data_directory: Path, checkpoint_path: Path, epoch_count: int, seed: int
+) -> GarmentNetwork:
     images, type_indices = load_split(data_directory, "train")
     type_counts = torch.bincount(type_indices, minlength=len(GARMENT_TYPES))
     sample_weights = type_counts[type_indices].float() ** -BALANCE_EXPONENT
@@ -68,7 +70,7 @@ def train_network(data_directory: Path, checkpoint_path: Path, epoch_count: int)
         first_epoch = checkpoint["epoch"] + 1
 
     for epoch in range(first_epoch, epoch_count):
-        torch.manual_seed(epoch)
+        torch.manual_seed(seed * epoch_count + epoch)
         start_time, total_loss = time.monotonic(), 0.0
         size = LOW_RESOLUTION_SIZE if epoch < LOW_RESOLUTION_FRACTION * epoch_count else INPUT_SIZE
         samples = torch.multinomial(sample_weights, step_count * BATCH_SIZE, replacement=True)
@@ -94,10 +96,13 @@ def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("data_directory", type=Path)
     parser.add_argument("checkpoint_path", type=Path)
-    parser.add_argument("--epochs", type=int, default=80)
+    parser.add_argument("--epochs", type=int, default=40)
+    parser.add_argument("--seed", type=int, default=0)
     arguments = parser.parse_args()
-    torch.manual_seed(0)
-    network = train_network(arguments.data_directory, arguments.checkpoint_path, arguments.epochs)
+    torch.manual_seed(arguments.seed)
+    network = train_network(
+        arguments.data_directory, arguments.checkpoint_path, arguments.epochs, arguments.seed
+    )
     accuracy = measure_category_accuracy(network, arguments.data_directory)
     print(f"validation category accuracy, street cutouts included: {accuracy:.3f}")
 
