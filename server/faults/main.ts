@@ -12,7 +12,8 @@ import { withDeployment, type Deployment } from './deployment.ts';
 import { editUntilAborted, requestProcessing, sendPhoto } from './devices.ts';
 
 const PHOTOS_PER_FAULT = 5;
-const POSTGRES_OUTAGE_MS = 5000;
+/** Long enough for the running jobs to end while PostgreSQL is down. */
+const POSTGRES_OUTAGE_MS = 20_000;
 const MAX_WORKER_RECOVERY_MS = 60_000;
 const PROCESSING_WAIT = { timeoutMs: 300_000, intervalMs: 250 };
 
@@ -22,6 +23,11 @@ async function listBusyPoolIds({ dependencies }: Deployment): Promise<string[]> 
      where task_identifier = 'process_item' and locked_by is not null`,
   );
   return rows.map(({ poolId }) => poolId);
+}
+
+/** Resolves to the id of the worker pool that holds the job. */
+function waitUntilJobIsRunning(deployment: Deployment): Promise<string> {
+  return waitUntil('a job is running', async () => (await listBusyPoolIds(deployment))[0]);
 }
 
 async function waitUntilProcessed({ dependencies }: Deployment, user: BenchmarkUser): Promise<void> {
@@ -45,6 +51,9 @@ async function sendPhotosDuringFaults(deployment: Deployment, user: BenchmarkUse
       for (let count = 1; count < PHOTOS_PER_FAULT; count++) itemIds.push(await sendPhoto(user, photo));
     };
     await Promise.all([sendOtherPhotos(), injectFault()]);
+    for (const serverProcess of [api, worker]) {
+      assert.ok(!serverProcess.hasExited(), await serverProcess.readLog());
+    }
     await waitUntilProcessed(deployment, user);
   }
 
@@ -53,7 +62,7 @@ async function sendPhotosDuringFaults(deployment: Deployment, user: BenchmarkUse
     api = await startProcess('api');
   });
   await runFault('Killing the worker', async () => {
-    const poolId = await waitUntil('a job is running', async () => (await listBusyPoolIds(deployment))[0]);
+    const poolId = await waitUntilJobIsRunning(deployment);
     await worker.stop('SIGKILL');
     const killTimeMs = Date.now();
     worker = await startProcess('worker');
@@ -64,6 +73,7 @@ async function sendPhotosDuringFaults(deployment: Deployment, user: BenchmarkUse
     console.log(`  Its job was back in the queue after ${Math.round(recoveryMs / 1000)} s`);
   });
   await runFault('Restarting PostgreSQL', async () => {
+    await waitUntilJobIsRunning(deployment);
     await cluster.crash();
     await setTimeout(POSTGRES_OUTAGE_MS);
     await cluster.start();
@@ -73,9 +83,6 @@ async function sendPhotosDuringFaults(deployment: Deployment, user: BenchmarkUse
     await waitUntilProcessed(deployment, user);
     await disk.free();
   });
-
-  for (const serverProcess of [api, worker])
-    assert.ok(!serverProcess.hasExited(), await serverProcess.readLog());
   return itemIds;
 }
 
