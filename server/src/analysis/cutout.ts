@@ -11,7 +11,7 @@ import {
 } from './pixels.ts';
 
 /** About the width of a phone screen. The matte has no finer detail, and encoding time grows with area. */
-const MAX_CUTOUT_SIZE = 1024;
+const DEFAULT_MAX_SIDE_PIXELS = 1024;
 
 function scaleRectangle(rectangle: PixelRectangle, scaleX: number, scaleY: number): PixelRectangle {
   const left = Math.floor(rectangle.left * scaleX);
@@ -28,12 +28,16 @@ function scaleRectangle(rectangle: PixelRectangle, scaleX: number, scaleY: numbe
  * Trims `image` to `mask` and uses the mask as its alpha. `mask` spans the whole image, at any
  * resolution. Resolves to null when the mask is empty.
  */
-export async function createCutout(image: ImageSource, mask: Mask): Promise<RgbaImage | null> {
+export async function createCutout(
+  image: ImageSource,
+  mask: Mask,
+  maxSidePixels = DEFAULT_MAX_SIDE_PIXELS,
+): Promise<RgbaImage | null> {
   const maskBounds = findMaskBounds(mask);
   if (!maskBounds) return null;
   const imageSize = await openImage(image).metadata();
   const bounds = scaleRectangle(maskBounds, imageSize.width / mask.width, imageSize.height / mask.height);
-  const scale = Math.min(1, MAX_CUTOUT_SIZE / Math.max(bounds.width, bounds.height));
+  const scale = Math.min(1, maxSidePixels / Math.max(bounds.width, bounds.height));
   const width = Math.max(1, Math.round(bounds.width * scale));
   const height = Math.max(1, Math.round(bounds.height * scale));
 

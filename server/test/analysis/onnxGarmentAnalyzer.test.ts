@@ -3,11 +3,16 @@ import sharp from 'sharp';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { getGarmentImagePath } from '../../dev/demo/artwork/garmentImages.ts';
 import type { GarmentName } from '../../dev/demo/artwork/garments.ts';
-import { composeGarmentPhoto, composeWallPhoto } from '../../dev/demo/artwork/photos.ts';
+import {
+  composeFullBodyPhoto,
+  composeGarmentPhoto,
+  composeWallPhoto,
+} from '../../dev/demo/artwork/photos.ts';
 import type { AnalyzedGarment, GarmentAnalyzer } from '../../src/analysis/garmentAnalyzer.ts';
 import { loadImageModels } from '../../src/analysis/imageModels.ts';
 import { createIsnetMatteModel } from '../../src/analysis/matteModel.ts';
 import { decodeImage, extractAlpha, resizeMask } from '../../src/analysis/pixels.ts';
+import { MIN_CONFIDENCE } from '../../src/items/garmentExtraction.ts';
 import type { Category } from '../../src/items/vocabulary.ts';
 
 const INFERENCE_TIMEOUT_MS = 120_000;
@@ -89,6 +94,19 @@ describe('an image that is already transparent', () => {
     const { fields } = await analyzeGarment(await readArtwork('blue-jeans'));
 
     expect(fields.name).toBe('Blue jeans');
+  });
+});
+
+describe('full-body detection', { timeout: INFERENCE_TIMEOUT_MS }, () => {
+  it('finds the top, the bottom and the shoes of a standing figure', async () => {
+    const garments = await analyzer.detectGarments(await composeFullBodyPhoto());
+
+    const cards = garments.filter(({ confidence }) => confidence >= MIN_CONFIDENCE);
+    expect(cards.map(({ fields }) => fields.category)).toEqual(['top', 'bottom', 'shoes']);
+  });
+
+  it('finds nothing in a photo of a shirt on the floor', async () => {
+    expect(await analyzer.detectGarments(await composeGarmentPhoto('blue-shirt'))).toEqual([]);
   });
 });
 

@@ -1,3 +1,4 @@
+import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { createGarmentDetector } from '../../src/analysis/fullBody/garmentDetector.ts';
 import type { HumanParser } from '../../src/analysis/fullBody/humanParser.ts';
@@ -13,6 +14,7 @@ import {
   FIGURE_HEIGHT,
   FIGURE_WIDTH,
   findNearestColor,
+  LONG_COAT,
 } from './figure.ts';
 
 const JEANS_TAG_INDEX = 25;
@@ -60,6 +62,15 @@ describe('detectGarments', () => {
     const { boundingBox } = await detectGarment('shoes', photo);
 
     expect(boundingBox.y * FIGURE_HEIGHT).toBeGreaterThan(525);
+  });
+
+  it('keeps the photo’s resolution in the cutout of a long coat', async () => {
+    const photo = sharp(await drawFigurePhoto(LONG_COAT)).resize({ height: 2048, kernel: 'nearest' });
+
+    const { cutout, boundingBox } = await detectGarment('outerwear', await photo.toBuffer());
+
+    expect(cutout.height).toBeGreaterThan(1024);
+    expect(cutout.height).toBeCloseTo(boundingBox.height * 2048);
   });
 
   it('keeps the skin out of a cutout', async () => {

@@ -1,3 +1,4 @@
+import { LIMITS } from '../../limits.ts';
 import { detectColors } from '../colors/detectColors.ts';
 import { estimateIlluminant } from '../colors/illuminant.ts';
 import { createCutout } from '../cutout.ts';
@@ -17,7 +18,8 @@ async function cutOutGarment(
   { mask, bounds }: GarmentAlpha,
 ): Promise<Pick<DetectedGarment, 'cutout' | 'boundingBox'> | null> {
   const maskBounds = findMaskBounds(mask);
-  const cutout = await createCutout(await readRgbaImage(openRgbaImage(photo).extract(bounds)), mask);
+  const crop = await readRgbaImage(openRgbaImage(photo).extract(bounds));
+  const cutout = await createCutout(crop, mask, LIMITS.imageSidePixels);
   if (!maskBounds || !cutout) return null;
   const boundingBox = {
     x: (bounds.left + maskBounds.left) / photo.width,
