@@ -5,6 +5,7 @@ import { ZipArchive } from 'archiver';
 import type { AppDependencies } from '../dependencies.ts';
 import { readImage } from '../media/imageStore.ts';
 import { listMedia, type Media } from '../media/mediaRepository.ts';
+import { listPushTokens } from '../notifications/notificationRepository.ts';
 import { RECORD_SCHEMAS, type Entity } from '../sync/recordSchemas.ts';
 import { generateItemsCsv, generateRecordsJson, generateWearHistoryCsv } from './exportDocuments.ts';
 
@@ -30,6 +31,8 @@ async function* generateEntries(
   for (const entity of ENTITIES) {
     yield { name: `records/${entity}s.json`, content: generateRecordsJson(pool, userId, entity) };
   }
+  const pushTokensJson = JSON.stringify(await listPushTokens(pool, userId), null, 2);
+  yield { name: 'records/pushTokens.json', content: Buffer.from(pushTokensJson) };
   for (const [key, name] of imagePathsByKey) {
     yield { name, content: await readImage(mediaStorage, key) };
   }

@@ -28,6 +28,14 @@ export async function deletePushToken(database: Database, token: string): Promis
   await database.query('delete from push_tokens where token = $1', [token]);
 }
 
+export async function listPushTokens(database: Database, userId: string): Promise<PushToken[]> {
+  const { rows } = await database.query<PushToken>(
+    'select token, platform from push_tokens where user_id = $1 order by updated_at',
+    [userId],
+  );
+  return rows;
+}
+
 /** The user's devices; none when push is off for `type`. */
 export async function listPushRecipients(
   database: Database,

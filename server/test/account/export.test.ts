@@ -25,7 +25,9 @@ describe('GET /account/export', () => {
   it('has a JSON file for every entity', async () => {
     const files = await downloadExport(await createTestUser());
 
-    const expectedNames = Object.keys(RECORD_SCHEMAS).map((entity) => `records/${entity}s.json`);
+    const expectedNames = [...Object.keys(RECORD_SCHEMAS), 'pushToken'].map(
+      (entity) => `records/${entity}s.json`,
+    );
     expect(Object.keys(files)).toEqual(['items.csv', 'wear-history.csv', ...expectedNames]);
   });
 
@@ -34,6 +36,14 @@ describe('GET /account/export', () => {
     await createItem(user);
 
     expect(await downloadRecords(user, 'item')).toEqual(await pullRecords(user, 'item'));
+  });
+
+  it('lists the devices that receive push', async () => {
+    const user = await createTestUser();
+    const pushToken = { token: 'phone', platform: 'ios' };
+    await user.client.put('/notifications/push-token').send(pushToken).expect(204);
+
+    expect(await downloadRecords(user, 'pushToken')).toEqual([pushToken]);
   });
 
   it('holds more records than fit one page', async () => {
