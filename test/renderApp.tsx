@@ -14,11 +14,16 @@ export type TestApp = TestStores & {
   syncNow: () => Promise<void>;
 };
 
+afterEach(() => jest.useRealTimers());
+
 /** Renders the whole app on fakes, signed in and synced by default, with `route` opened over the tabs. */
 export async function renderApp({
   route,
   ...options
 }: TestOptions & { route?: Route } = {}): Promise<TestApp> {
+  // The navigator, the lists and the toast update from timers. A real timer would fire between two steps of a
+  // test, outside act(); a fake one fires only while `findBy` or `waitFor` advances it.
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
   const testStores = await startAppStores(options);
   const navigationRef = createNavigationContainerRef<StackParamList>();
   await testStores.stores.sessionStore.getState().userStores?.syncNow();

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButton } from '../../../test/interactions';
 import { createItem, createWearLog, type RecordLists } from '../../../test/recordFactories';
 import { renderApp, type TestApp } from '../../../test/renderApp';
 import { getToday } from '../../domain/dates';
@@ -11,7 +11,7 @@ async function wearItemToday(records: RecordLists = {}): Promise<TestApp> {
     records: { item: [item], ...records },
     route: { name: 'ItemDetail', params: { itemId: item.id } },
   });
-  fireEvent.press(screen.getByRole('button', { name: 'Wear today' }));
+  await pressButton('Wear today');
   await app.syncNow();
   return app;
 }
@@ -25,7 +25,7 @@ it('logs the item under today’s date', async () => {
 it('removes the log on Undo', async () => {
   const { api, syncNow } = await wearItemToday();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
+  await pressButton('Undo');
   await syncNow();
 
   expect(api.getRecords('wearLog')).toEqual([]);

@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 import { displayExportImages } from '../../../test/collageExport';
 import { createErrorResponse } from '../../../test/createFakeApi';
+import { pressButton } from '../../../test/interactions';
 import { jeans, OUTFIT_RECORDS, shirt, weekendOutfit } from '../../../test/outfitRecords';
 import { createShareLink } from '../../../test/recordFactories';
 import { renderApp } from '../../../test/renderApp';
@@ -10,8 +11,6 @@ import { createAutomaticLayout } from '../../domain/collage/collageLayout';
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
 const link = createShareLink({ outfitId: weekendOutfit.id });
-
-const pressButton = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
 
 async function openSheet({ isShared = false } = {}) {
   const app = await renderApp({
@@ -26,12 +25,12 @@ async function openSheet({ isShared = false } = {}) {
     app.api.putRecords({ shareLink: [{ ...link, revokedAt: link.createdAt }] });
     return { status: 204 };
   });
-  pressButton('Share link');
+  await pressButton('Share link');
   return app;
 }
 
 async function createLink() {
-  pressButton('Create link');
+  await pressButton('Create link');
   await displayExportImages();
 }
 
@@ -81,7 +80,7 @@ describe('Share link sheet', () => {
   it('copies the link', async () => {
     await openSheet({ isShared: true });
 
-    pressButton('Copy link');
+    await pressButton('Copy link');
 
     expect(await screen.findByRole('button', { name: 'Copied' })).toBeOnTheScreen();
     expect(Clipboard.setStringAsync).toHaveBeenCalledWith(link.url);
@@ -90,7 +89,7 @@ describe('Share link sheet', () => {
   it('hands the link to the share sheet', async () => {
     const { services } = await openSheet({ isShared: true });
 
-    pressButton('Send link');
+    await pressButton('Send link');
 
     expect(services.sharing.shareLink).toHaveBeenCalledWith(link.url, 'Weekend');
   });
@@ -98,8 +97,8 @@ describe('Share link sheet', () => {
   it('revokes the link after a confirmation', async () => {
     await openSheet({ isShared: true });
 
-    pressButton('Revoke link');
-    pressButton('Revoke');
+    await pressButton('Revoke link');
+    await pressButton('Revoke');
 
     expect(await screen.findByText('Link revoked')).toBeOnTheScreen();
     expect(screen.queryByText('Shared')).toBeNull();
@@ -109,8 +108,8 @@ describe('Share link sheet', () => {
     const { api } = await openSheet({ isShared: true });
     api.handle('DELETE /share/:token', () => createErrorResponse(503, 'service_unavailable'));
 
-    pressButton('Revoke link');
-    pressButton('Revoke');
+    await pressButton('Revoke link');
+    await pressButton('Revoke');
 
     expect(await screen.findByText(/Hemline is unavailable/)).toBeOnTheScreen();
     expect(screen.getByText('Link is on')).toBeOnTheScreen();

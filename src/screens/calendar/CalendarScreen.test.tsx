@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButton } from '../../../test/interactions';
 import { createItem, createOutfit, createWearLog, type RecordLists } from '../../../test/recordFactories';
 import { renderApp, type TestApp } from '../../../test/renderApp';
 import { shiftDate } from '../../domain/calendarDates';
@@ -16,10 +17,6 @@ function renderCalendar(records: RecordLists = {}, date?: string): Promise<TestA
     records: { item: [shirt, jeans], outfit: [outfit], ...records },
     route: { name: 'Tabs', params: { screen: 'Calendar', params: { date } } },
   });
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('month grid', () => {

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { pressButton, pressCheckbox } from '../../../test/interactions';
 import {
   CLOSET_ID,
   createCloset,
@@ -43,7 +44,7 @@ it('switches to all closets', async () => {
     item: [shirt, createItem({ closetId: secondCloset.id })],
   });
 
-  fireEvent.press(screen.getByRole('checkbox', { name: 'All closets' }));
+  await pressCheckbox('All closets');
 
   expect(screen.getByRole('img', { name: /^2 items by category/ })).toBeOnTheScreen();
 });
@@ -51,7 +52,7 @@ it('switches to all closets', async () => {
 it('opens an item from the most worn list', async () => {
   await renderInsights({ item: [shirt], wearLog: [shirtWear] });
 
-  fireEvent.press(screen.getByRole('button', { name: 'Linen shirt, 1 wear' }));
+  await pressButton('Linen shirt, 1 wear');
 
   expect(await screen.findByRole('heading', { name: 'Wear history' })).toBeOnTheScreen();
 });
@@ -73,8 +74,8 @@ it('archives a forgotten item', async () => {
     wearLog: [{ ...shirtWear, date: shiftDate(getToday(), -120) }],
   });
 
-  fireEvent.press(screen.getByRole('button', { name: 'Forgotten: See all 1' }));
-  fireEvent.press(await screen.findByRole('button', { name: 'Archive Linen shirt' }));
+  await pressButton('Forgotten: See all 1');
+  await pressButton('Archive Linen shirt');
   await syncNow();
 
   expect(api.getRecords('item')).toMatchObject([{ status: 'archived' }]);

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { displayExportImages, findExportImages } from '../../../test/collageExport';
+import { pressButton, pressRadio } from '../../../test/interactions';
 import { jeans, OUTFIT_RECORDS, shirt, weekendOutfit } from '../../../test/outfitRecords';
 import { renderApp, type TestApp } from '../../../test/renderApp';
 import { createAutomaticLayout } from '../../domain/collage/collageLayout';
@@ -14,8 +15,6 @@ function renderCollage() {
     route: { name: 'Collage', params: { outfitId: weekendOutfit.id } },
   });
 }
-
-const pressButton = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
 
 function performShirtAction(actionName: string) {
   fireEvent(screen.getByRole('img', { name: 'Café shirt' }), 'accessibilityAction', {
@@ -41,7 +40,7 @@ describe('Collage editor', () => {
     const app = await renderCollage();
     app.setOnline(false);
 
-    fireEvent.press(screen.getByRole('radio', { name: 'White background' }));
+    await pressRadio('White background');
     app.setOnline(true);
 
     expect(await getSyncedOutfit(app)).toMatchObject({
@@ -54,7 +53,7 @@ describe('Collage editor', () => {
     const app = await renderCollage();
 
     performShirtAction('activate');
-    pressButton('To front');
+    await pressButton('To front');
 
     expect((await getSyncedOutfit(app))?.collageLayout?.placements).toEqual([jeansPlacement, shirtPlacement]);
   });
@@ -64,7 +63,7 @@ describe('Collage editor', () => {
     performShirtAction('rotateRight');
     performShirtAction('enlarge');
 
-    pressButton('Undo');
+    await pressButton('Undo');
 
     const outfit = await getSyncedOutfit(app);
     expect(outfit?.collageLayout?.placements[0]).toEqual({ ...shirtPlacement, rotation: 15 });
@@ -75,7 +74,7 @@ describe('Collage editor', () => {
     performShirtAction('rotateRight');
     performShirtAction('enlarge');
 
-    pressButton('Reset');
+    await pressButton('Reset');
 
     expect((await getSyncedOutfit(app))?.collageLayout).toEqual(collageLayout);
   });
@@ -83,7 +82,7 @@ describe('Collage editor', () => {
   it('returns to the automatic layout', async () => {
     const app = await renderCollage();
 
-    pressButton('Auto layout');
+    await pressButton('Auto layout');
 
     expect((await getSyncedOutfit(app))?.collageLayout).toEqual(createAutomaticLayout([shirt, jeans]));
   });
@@ -93,7 +92,7 @@ describe('Collage export', () => {
   it('captures nothing while an image is still loading', async () => {
     const { services } = await renderCollage();
 
-    pressButton('Save to device');
+    await pressButton('Save to device');
     const [firstImage] = await findExportImages();
     await act(async () => fireEvent(firstImage!, 'display'));
 
@@ -103,7 +102,7 @@ describe('Collage export', () => {
   it('saves the capture to the gallery', async () => {
     const { services } = await renderCollage();
 
-    pressButton('Save to device');
+    await pressButton('Save to device');
     await displayExportImages();
 
     expect(await screen.findByText('Saved to your photos')).toBeOnTheScreen();
@@ -113,7 +112,7 @@ describe('Collage export', () => {
   it('hands the capture to the share sheet', async () => {
     const { services } = await renderCollage();
 
-    pressButton('Share image');
+    await pressButton('Share image');
     await displayExportImages();
 
     expect(services.sharing.shareFile).toHaveBeenCalledWith('file:///capture.png', {
@@ -126,9 +125,9 @@ describe('Collage export', () => {
     const { services } = await renderCollage();
     services.gallery.saveImage.mockResolvedValue('denied');
 
-    pressButton('Save to device');
+    await pressButton('Save to device');
     await displayExportImages();
-    fireEvent.press(await screen.findByRole('button', { name: 'Open settings' }));
+    await pressButton('Open settings');
 
     expect(services.openSystemSettings).toHaveBeenCalled();
   });
@@ -136,7 +135,7 @@ describe('Collage export', () => {
   it('reports an image that fails to load', async () => {
     await renderCollage();
 
-    pressButton('Save to device');
+    await pressButton('Save to device');
     const [firstImage] = await findExportImages();
     fireEvent(firstImage!, 'error', { nativeEvent: { error: 'Unreadable file' } });
 

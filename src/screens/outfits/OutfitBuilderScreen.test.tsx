@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButton, pressCheckbox } from '../../../test/interactions';
 import { boots, jeans, OUTFIT_RECORDS, shirt, weekendOutfit } from '../../../test/outfitRecords';
 import { createItem, type RecordLists } from '../../../test/recordFactories';
 import { renderApp } from '../../../test/renderApp';
@@ -10,20 +11,17 @@ function renderBuilder(records: RecordLists, params?: StackParamList['OutfitBuil
   return renderApp({ records, route: { name: 'OutfitBuilder', params } });
 }
 
-const pressButton = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
-const toggleCheckbox = (name: string) => fireEvent.press(screen.getByRole('checkbox', { name }));
-
 describe('Outfit builder', () => {
   it('saves the items, name, seasons and occasions', async () => {
     const { api, syncNow } = await renderBuilder({ item: [shirt, jeans] });
 
-    toggleCheckbox('Café shirt');
-    toggleCheckbox('Blue jeans');
-    pressButton('Next');
+    await pressCheckbox('Café shirt');
+    await pressCheckbox('Blue jeans');
+    await pressButton('Next');
     fireEvent.changeText(screen.getByLabelText('Name'), ' <b>Market</b> 🧺 ');
-    toggleCheckbox('Spring');
-    toggleCheckbox('Casual');
-    pressButton('Save outfit');
+    await pressCheckbox('Spring');
+    await pressCheckbox('Casual');
+    await pressButton('Save outfit');
     await syncNow();
 
     expect(api.getRecords('outfit')).toMatchObject([
@@ -34,7 +32,7 @@ describe('Outfit builder', () => {
   it('names an unnamed outfit after its items', async () => {
     await renderBuilder({ item: [shirt, jeans] }, { itemIds: [shirt.id, jeans.id] });
 
-    pressButton('Save outfit');
+    await pressButton('Save outfit');
 
     expect(await screen.findByRole('heading', { name: 'Café shirt + Blue jeans' })).toBeOnTheScreen();
   });
@@ -48,9 +46,9 @@ describe('Outfit builder', () => {
   it('refuses a thirteenth item', async () => {
     const items = Array.from({ length: 12 }, () => createItem());
     await renderBuilder({ item: [...items, boots] }, { itemIds: items.map(({ id }) => id) });
-    pressButton('Change items');
+    await pressButton('Change items');
 
-    toggleCheckbox('Brown boots');
+    await pressCheckbox('Brown boots');
 
     expect(screen.getByRole('checkbox', { name: 'Brown boots' })).not.toBeChecked();
     expect(screen.getByText(/You can pick up to 12 items/)).toBeOnTheScreen();
@@ -75,7 +73,7 @@ describe('Outfit builder', () => {
     const records = { ...OUTFIT_RECORDS, item: [shirt, archivedJeans] };
     await renderBuilder(records, { outfitId: weekendOutfit.id });
 
-    pressButton('Change items');
+    await pressButton('Change items');
 
     expect(screen.getByRole('button', { name: 'Remove Blue jeans, archived' })).toBeOnTheScreen();
   });
@@ -95,10 +93,10 @@ describe('Outfit builder', () => {
       { outfitId: outfit.id },
     );
 
-    pressButton('Change items');
-    toggleCheckbox('Brown boots');
-    pressButton('Next');
-    pressButton('Save outfit');
+    await pressButton('Change items');
+    await pressCheckbox('Brown boots');
+    await pressButton('Next');
+    await pressButton('Save outfit');
     await syncNow();
 
     expect(api.getRecords('outfit')).toMatchObject([
@@ -108,9 +106,9 @@ describe('Outfit builder', () => {
 
   it('asks before discarding changes', async () => {
     await renderBuilder(OUTFIT_RECORDS);
-    toggleCheckbox('Café shirt');
+    await pressCheckbox('Café shirt');
 
-    pressButton('Close');
+    await pressButton('Close');
 
     expect(screen.getByRole('heading', { name: 'Discard your changes?' })).toBeOnTheScreen();
   });

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { pressButton } from '../../../test/interactions';
 import { jeans, OUTFIT_RECORDS, shirt, weekendOutfit } from '../../../test/outfitRecords';
 import { createShareLink, type RecordLists } from '../../../test/recordFactories';
 import { renderApp } from '../../../test/renderApp';
@@ -12,14 +13,12 @@ function renderDetail(records: RecordLists = {}) {
   });
 }
 
-const pressButton = (name: string | RegExp) => fireEvent.press(screen.getByRole('button', { name }));
-
 describe('Outfit detail', () => {
   it('logs the outfit as worn today while offline', async () => {
     const { setOnline } = await renderDetail();
     setOnline(false);
 
-    pressButton('Log as worn today');
+    await pressButton('Log as worn today');
 
     expect(screen.getByLabelText('Wears: 1')).toBeOnTheScreen();
   });
@@ -27,7 +26,7 @@ describe('Outfit detail', () => {
   it('duplicates the outfit within the name limit', async () => {
     const { api, syncNow } = await renderDetail({ outfit: [{ ...weekendOutfit, name: '🧥'.repeat(30) }] });
 
-    pressButton('Duplicate');
+    await pressButton('Duplicate');
     await syncNow();
 
     expect(api.getRecords('outfit')[1]).toMatchObject({
@@ -39,8 +38,8 @@ describe('Outfit detail', () => {
   it('deletes the outfit after a confirmation', async () => {
     const { api, syncNow } = await renderDetail();
 
-    pressButton('Delete');
-    pressButton('Delete outfit');
+    await pressButton('Delete');
+    await pressButton('Delete outfit');
     await syncNow();
 
     expect(api.getRecords('outfit')).toEqual([]);
@@ -49,7 +48,7 @@ describe('Outfit detail', () => {
   it('warns that deleting a shared outfit ends its link', async () => {
     await renderDetail({ shareLink: [createShareLink({ outfitId })] });
 
-    pressButton('Delete');
+    await pressButton('Delete');
 
     expect(screen.getByText(/Its link stops working\./)).toBeOnTheScreen();
   });
@@ -63,7 +62,7 @@ describe('Outfit detail', () => {
   it('leads from an incomplete outfit to the item picker', async () => {
     await renderDetail({ outfit: [{ ...weekendOutfit, itemIds: [shirt.id] }] });
 
-    pressButton(/Add items/);
+    await pressButton(/Add items/);
 
     expect(await screen.findByRole('checkbox', { name: 'Brown boots' })).toBeOnTheScreen();
   });
@@ -71,7 +70,7 @@ describe('Outfit detail', () => {
   it('is reached from the detail of one of its items', async () => {
     await renderApp({ records: OUTFIT_RECORDS, route: { name: 'ItemDetail', params: { itemId: shirt.id } } });
 
-    pressButton('Weekend');
+    await pressButton('Weekend');
 
     expect(await screen.findByRole('button', { name: 'Make collage' })).toBeOnTheScreen();
   });

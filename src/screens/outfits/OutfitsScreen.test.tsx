@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { pressButton, pressCheckbox } from '../../../test/interactions';
 import { jeans, OUTFIT_RECORDS, shirt, weekendOutfit } from '../../../test/outfitRecords';
 import { createOutfit, createWearLog, type RecordLists } from '../../../test/recordFactories';
 import { renderApp } from '../../../test/renderApp';
@@ -7,10 +8,10 @@ function renderOutfits(records: RecordLists) {
   return renderApp({ records, route: { name: 'Tabs', params: { screen: 'Outfits' } } });
 }
 
-function selectFilter(facet: string, value: string) {
-  fireEvent.press(screen.getByRole('button', { name: facet }));
-  fireEvent.press(screen.getByRole('checkbox', { name: value }));
-  fireEvent.press(screen.getByRole('button', { name: /^Show/ }));
+async function selectFilter(facet: string, value: string) {
+  await pressButton(facet);
+  await pressCheckbox(value);
+  await pressButton(/^Show/);
 }
 
 describe('Outfits tab', () => {
@@ -23,8 +24,8 @@ describe('Outfits tab', () => {
     ];
     await renderOutfits({ ...OUTFIT_RECORDS, outfit });
 
-    selectFilter('Season', 'Winter');
-    selectFilter('Occasion', 'Work');
+    await selectFilter('Season', 'Winter');
+    await selectFilter('Occasion', 'Work');
 
     expect(screen.getAllByRole('button', { name: /^(Winter|Summer) \w+$/ })).toHaveLength(1);
     expect(screen.getByRole('button', { name: 'Winter work' })).toBeOnTheScreen();
@@ -32,9 +33,9 @@ describe('Outfits tab', () => {
 
   it('clears filters that match nothing', async () => {
     await renderOutfits(OUTFIT_RECORDS);
-    selectFilter('Season', 'Winter');
+    await selectFilter('Season', 'Winter');
 
-    fireEvent.press(screen.getByRole('button', { name: 'Clear filters' }));
+    await pressButton('Clear filters');
 
     expect(screen.getByRole('button', { name: 'Weekend' })).toBeOnTheScreen();
   });

@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { pressButton, pressSwitch } from '../../../test/interactions';
 import { createNotificationPref } from '../../../test/recordFactories';
 import { renderApp, type TestApp } from '../../../test/renderApp';
 import type { PermissionStatus } from '../../services/device/deviceServices';
@@ -19,7 +20,7 @@ function renderNotificationSettings(permissionStatus: PermissionStatus): Promise
 it('turns off one channel of one type', async () => {
   const { api, syncNow } = await renderNotificationSettings('granted');
 
-  fireEvent.press(screen.getByRole('switch', { name: 'Weekly outfit push' }));
+  await pressSwitch('Weekly outfit push');
   await syncNow();
 
   expect(api.getRecords('notificationPref')).toMatchObject([
@@ -31,7 +32,7 @@ it('turns off one channel of one type', async () => {
 it('asks for permission when a push toggle is turned on', async () => {
   const { services } = await renderNotificationSettings('undetermined');
 
-  await act(async () => fireEvent.press(screen.getByRole('switch', { name: 'Product news push' })));
+  await pressSwitch('Product news push');
 
   expect(services.notifications.requestPermission).toHaveBeenCalledTimes(1);
 });
@@ -40,7 +41,7 @@ it('replaces the push toggles with "Enable in system settings" when the prompt i
   const { services } = await renderNotificationSettings('undetermined');
   services.notifications.requestPermission.mockResolvedValue('denied');
 
-  await act(async () => fireEvent.press(screen.getByRole('button', { name: /Push needs your permission/ })));
+  await pressButton(/Push needs your permission/);
 
   expect(screen.getAllByText('Enable in system settings')).toHaveLength(2);
   expect(screen.queryByRole('switch', { name: /push/ })).toBeNull();
@@ -49,7 +50,7 @@ it('replaces the push toggles with "Enable in system settings" when the prompt i
 it('opens system settings from a denied push toggle', async () => {
   const { services } = await renderNotificationSettings('denied');
 
-  fireEvent.press(screen.getByRole('button', { name: 'Weekly outfit push: Enable in system settings' }));
+  await pressButton('Weekly outfit push: Enable in system settings');
 
   expect(services.openSystemSettings).toHaveBeenCalled();
 });

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createErrorResponse } from '../../../test/createFakeApi';
+import { pressButton, pressCheckbox } from '../../../test/interactions';
 import { createItem, createUser, USER_ID } from '../../../test/recordFactories';
 import { renderApp, type TestApp } from '../../../test/renderApp';
 import type { TestOptions } from '../../../test/startAppStores';
@@ -9,14 +10,9 @@ function renderSettings(options: TestOptions = {}): Promise<TestApp> {
   return renderApp({ route: { name: 'Settings' }, ...options });
 }
 
-async function pressButton(name: string | RegExp): Promise<void> {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
-
 async function chooseCurrency(currency: string): Promise<void> {
   await pressButton(/^Currency/);
-  fireEvent.press(screen.getByRole('checkbox', { name: currency }));
+  await pressCheckbox(currency);
 }
 
 function findSignInForm() {

@@ -14,23 +14,22 @@ const SIGN_IN_URL = 'hemline://sign-in?token=abc';
 const SESSION_RESPONSE = { body: { sessionToken: 'session', user: createUser() } };
 
 beforeEach(() => jest.mocked(Linking.getInitialURL).mockResolvedValue(null));
-afterEach(() => jest.restoreAllMocks());
 
 async function openLink() {
   const listener = jest.mocked(Linking.addEventListener).mock.lastCall?.[1];
   await act(async () => listener?.({ url: SIGN_IN_URL }));
 }
 
-function submitEmail(email: string) {
+async function submitEmail(email: string) {
   fireEvent.changeText(screen.getByLabelText('Email address'), email);
-  fireEvent.press(screen.getByRole('button', { name: 'Email me a link' }));
+  await pressButton('Email me a link');
 }
 
 it('disables the resend button after a link is sent', async () => {
   const { api } = await renderApp({ isSignedIn: false });
   api.handle('POST /auth/email', () => ({ status: 202 }));
 
-  submitEmail('ada@example.com');
+  await submitEmail('ada@example.com');
 
   expect(await screen.findByRole('button', { name: /Resend link in/ })).toBeDisabled();
 });
@@ -38,12 +37,10 @@ it('disables the resend button after a link is sent', async () => {
 it('enables the resend button after 60 seconds', async () => {
   const { api } = await renderApp({ isSignedIn: false });
   api.handle('POST /auth/email', () => ({ status: 202 }));
-  submitEmail('ada@example.com');
+  await submitEmail('ada@example.com');
   await screen.findByText('Check your inbox');
 
-  const getTime = Date.now;
-  jest.spyOn(Date, 'now').mockImplementation(() => getTime() + 60_000);
-  await act(() => new Promise((resolve) => setTimeout(resolve, 1100)));
+  act(() => jest.advanceTimersByTime(60_000));
 
   expect(screen.getByRole('button', { name: 'Resend link' })).toBeEnabled();
 });
@@ -52,7 +49,7 @@ it('explains an address that the server refuses', async () => {
   const { api } = await renderApp({ isSignedIn: false });
   api.handle('POST /auth/email', () => createErrorResponse(400, 'invalid_request'));
 
-  submitEmail('ada');
+  await submitEmail('ada');
 
   expect(await screen.findByText('Enter an email address like you@example.com.')).toBeOnTheScreen();
 });
@@ -61,7 +58,7 @@ it('offers Retry when the server cannot be reached', async () => {
   const { api } = await renderApp({ isSignedIn: false });
   api.isReachable = false;
 
-  submitEmail('ada@example.com');
+  await submitEmail('ada@example.com');
 
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 });
@@ -102,7 +99,7 @@ it('retries a link whose verification failed', async () => {
   await openLink();
   api.isReachable = true;
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+  await pressButton('Retry');
 
   expect(await screen.findByText('My Closet')).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { pressButton } from '../../../test/interactions';
 import { createItem, createTryOnJob } from '../../../test/recordFactories';
 import { renderApp, type TestApp } from '../../../test/renderApp';
 import type { TryOnJob } from '../../types/records';
@@ -29,7 +30,7 @@ it('replaces the progress with the comparison when the job finishes', async () =
 it('saves the result to the gallery', async () => {
   const { services } = await openResult();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Save to gallery' }));
+  await pressButton('Save to gallery');
 
   expect(await screen.findByText('Saved to your photos')).toBeOnTheScreen();
   expect(services.gallery.saveImage).toHaveBeenCalledWith(expect.stringMatching(/\.jpg$/));
@@ -39,7 +40,7 @@ it('offers the system settings when the gallery is denied', async () => {
   const { services } = await openResult();
   services.gallery.saveImage.mockResolvedValue('denied');
 
-  fireEvent.press(screen.getByRole('button', { name: 'Save to gallery' }));
+  await pressButton('Save to gallery');
 
   expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
 });
@@ -47,7 +48,7 @@ it('offers the system settings when the gallery is denied', async () => {
 it('discards the result with Undo', async () => {
   await openResult();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Discard' }));
+  await pressButton('Discard');
 
   expect(await screen.findByRole('button', { name: 'Undo' })).toBeOnTheScreen();
   expect(screen.queryByRole('adjustable')).toBeNull();
@@ -62,7 +63,7 @@ it('says when the photo shows no person', async () => {
 it('returns to the same items after a timeout', async () => {
   await openResult({ status: 'failed', error: 'timeout', resultImageKey: null });
 
-  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+  await pressButton('Try again');
 
   expect(await screen.findByRole('button', { name: 'What to wear, Blue shirt' })).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createErrorResponse, type FakeApi } from '../../../test/createFakeApi';
+import { pressButton, pressCheckbox } from '../../../test/interactions';
 import {
   createItem,
   createOutfit,
@@ -34,10 +35,6 @@ async function openTryOn(records: RecordLists = {}, itemIds = [shirt.id]): Promi
   return app;
 }
 
-async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 function getTryOnBodies(api: FakeApi): unknown[] {
   return api.requests.filter(({ route }) => route === 'POST /tryon').map(({ body }) => body);
 }
@@ -67,7 +64,7 @@ it('sends the photo and the picked items, then shows progress', async () => {
   const { api } = await openTryOn({}, []);
   await pressButton(/What to wear/);
   await pressButton('Pick items');
-  fireEvent.press(await screen.findByRole('checkbox', { name: 'Blue shirt' }));
+  await pressCheckbox('Blue shirt');
   await pressButton('Done');
 
   await pressButton('Generate');
