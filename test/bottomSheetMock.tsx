@@ -1,11 +1,18 @@
 import { Portal, PortalProvider } from '@gorhom/portal';
-import { useImperativeHandle, type ReactNode, type Ref } from 'react';
+import { useImperativeHandle, type ComponentType, type PropsWithChildren, type Ref } from 'react';
 
-type ModalProps = { ref: Ref<{ present: () => void }>; children: ReactNode };
+type ModalProps = PropsWithChildren<{
+  ref: Ref<{ present: () => void }>;
+  containerComponent: ComponentType<PropsWithChildren>;
+}>;
 
-function BottomSheetModal({ ref, children }: ModalProps) {
+function BottomSheetModal({ ref, containerComponent: Container, children }: ModalProps) {
   useImperativeHandle(ref, () => ({ present: () => {} }));
-  return <Portal>{children}</Portal>;
+  return (
+    <Portal>
+      <Container>{children}</Container>
+    </Portal>
+  );
 }
 
 /** The library's own mock renders a sheet in place. This one renders it through a portal, as the library does. */

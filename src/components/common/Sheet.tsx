@@ -10,7 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../styles/colors';
 import { radii, spacing } from '../../styles/metrics';
 import { AppText } from './AppText';
-import { useSheetRegistration } from './SheetProvider';
+import { useSheetLayer } from './SheetProvider';
 import { useBackButton } from './useBackButton';
 
 /** A text input inside a sheet has to be the sheet library's own, so that the sheet avoids the keyboard. */
@@ -47,12 +47,12 @@ function PresentedSheet({ title, description, onClose, children }: Omit<Props, '
   const modalRef = useRef<BottomSheetModal>(null);
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
+  const SheetLayer = useSheetLayer();
 
   useEffect(() => {
     Keyboard.dismiss();
     modalRef.current?.present();
   }, []);
-  useSheetRegistration();
   useBackButton(true, onClose);
 
   function handleDismiss(): void {
@@ -68,6 +68,7 @@ function PresentedSheet({ title, description, onClose, children }: Omit<Props, '
       topInset={insets.top}
       maxDynamicContentSize={windowHeight - insets.top - spacing.lg}
       keyboardBlurBehavior="restore"
+      containerComponent={SheetLayer}
       backdropComponent={Backdrop}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
