@@ -1,7 +1,8 @@
 import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSharedValue } from 'react-native-reanimated';
+import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { fitAspectRatio, rotateCrop } from '../../domain/cropGeometry';
 import type { PhotoEdit } from '../../services/device/deviceServices';
 import { playSelectionHaptic } from '../../services/haptics';
@@ -13,9 +14,12 @@ import { AppText } from '../common/AppText';
 import { BottomBar } from '../common/BottomBar';
 import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
+import { useDiscardGuard } from '../common/useDiscardGuard';
 import { CropFrame, HANDLE_OVERHANG } from './CropFrame';
 
 const NEXT_ROTATION = { 0: 90, 90: 180, 180: 270, 270: 0 } as const;
+/** A smaller difference is a rounding error or the jitter of a tap. */
+const CROP_TOLERANCE_FRACTION = 0.005;
 
 type Props = {
   photoUri: string;
@@ -25,12 +29,32 @@ type Props = {
   onSubmit: (edit: Required<PhotoEdit>) => void;
 };
 
+function areCropsEqual(first: BoundingBox, second: BoundingBox): boolean {
+  'worklet';
+  const differences = [
+    first.x - second.x,
+    first.y - second.y,
+    first.width - second.width,
+    first.height - second.height,
+  ];
+  return differences.every((difference) => Math.abs(difference) < CROP_TOLERANCE_FRACTION);
+}
+
 export function CropEditor({ photoUri, initialCrop, canRotate, submitLabel, onSubmit }: Props): ReactElement {
   const crop = useSharedValue(initialCrop);
   const [source] = useState({ uri: photoUri });
   const [rotationDegrees, setRotationDegrees] = useState<PhotoEdit['rotationDegrees']>(0);
   const [aspectRatio, setAspectRatio] = useState<number | null>(null);
   const [canvasSize, setCanvasSize] = useState({ width: 0, height: 0 });
+  const [isCropChanged, setIsCropChanged] = useState(false);
+  const { discardSheet, allowLeaving } = useDiscardGuard(isCropChanged || rotationDegrees !== 0);
+
+  useAnimatedReaction(
+    () => !areCropsEqual(crop.get(), initialCrop),
+    (isChanged, wasChanged) => {
+      if (isChanged !== wasChanged) scheduleOnRN(setIsCropChanged, isChanged);
+    },
+  );
 
   const isSideways = rotationDegrees % 180 !== 0;
   const { width, height } = fitAspectRatio(isSideways ? 1 / (aspectRatio ?? 1) : (aspectRatio ?? 1), {
@@ -48,6 +72,11 @@ export function CropEditor({ photoUri, initialCrop, canRotate, submitLabel, onSu
   function resetEdit(): void {
     crop.set(initialCrop);
     setRotationDegrees(0);
+  }
+
+  function submitEdit(): void {
+    allowLeaving();
+    onSubmit({ rotationDegrees, crop: crop.get() });
   }
 
   return (
@@ -74,12 +103,9 @@ export function CropEditor({ photoUri, initialCrop, canRotate, submitLabel, onSu
           <IconButton icon="rotate-right" label="Rotate" variant="square" onPress={rotatePhoto} />
         )}
         <Button label="Reset" variant="neutral" onPress={resetEdit} />
-        <Button
-          label={submitLabel}
-          style={layoutStyles.fill}
-          onPress={() => onSubmit({ rotationDegrees, crop: crop.get() })}
-        />
+        <Button label={submitLabel} style={layoutStyles.fill} onPress={submitEdit} />
       </BottomBar>
+      {discardSheet}
     </>
   );
 }
