@@ -1,5 +1,4 @@
 import { randomUUID } from 'expo-crypto';
-import { getCalendars } from 'expo-localization';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { ApiError } from '../services/api/apiError';
 import { getErrorCodeMessage } from '../services/api/errorMessages';
@@ -12,6 +11,7 @@ import { uploadPhoto } from '../services/uploads/photoUpload';
 import { startUploadQueue, type UploadQueue } from '../services/uploads/uploadQueue';
 import type { ErrorCode, User } from '../types/records';
 import { createChatStore, type ChatStore } from './chatStore';
+import { followDeviceTimeZone } from './deviceTimeZone';
 import { createNotificationStore, type NotificationStore } from './notificationStore';
 import { createPhotoIntakeStore, type PhotoIntakeStore } from './photoIntakeStore';
 import { createRecordActions } from './recordActions';
@@ -59,17 +59,6 @@ function createImageUploader(
   };
 }
 
-/** Reminders and daily limits use the time zone of the device that was opened last. */
-function followDeviceTimeZone({ userId, recordActions, deviceStatusStore, signal }: UserDependencies): void {
-  const updateTimeZone = (): void =>
-    recordActions.updateRecord('user', userId, { timeZone: getCalendars()[0].timeZone ?? undefined });
-  const unsubscribe = deviceStatusStore.subscribe(({ isForeground }, previousStatus) => {
-    if (isForeground && !previousStatus.isForeground) updateTimeZone();
-  });
-  signal.addEventListener('abort', unsubscribe);
-  updateTimeZone();
-}
-
 export function createUserStores(app: AppDependencies, { user, storage, signal }: UserSession): UserStores {
   const { apiClient, deviceStatusStore, services, toastActions } = app;
   const directories = getUserDirectories(user.id);
@@ -96,7 +85,7 @@ export function createUserStores(app: AppDependencies, { user, storage, signal }
     syncNow: scheduler.syncNow,
     uploadImage: createImageUploader(app, directories.temporary, signal),
   };
-  followDeviceTimeZone(dependencies);
+  followDeviceTimeZone(dependencies, engine);
   const uploadQueue = startUploadQueue({
     ...dependencies,
     photoFiles: services.photoFiles,

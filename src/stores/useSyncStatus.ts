@@ -7,7 +7,7 @@ export type SyncStatus = {
   isOnline: boolean;
   /** False until the first complete pull; true at once on later starts. */
   hasSynced: boolean;
-  /** The number of edits that the server has not received. */
+  /** The number of the user's edits that the server has not received. */
   unsentCount: number;
   /** Why the latest sync failed, in the user's words. */
   syncError: string | null;
@@ -31,7 +31,10 @@ export function useSyncStatus(): SyncStatus {
   return {
     isOnline: useIsOnline(),
     hasSynced: useStore(recordStore, (state) => state.hasSynced),
-    unsentCount: useStore(recordStore, (state) => state.edits.filter((edit) => !edit.isAcknowledged).length),
+    unsentCount: useStore(
+      recordStore,
+      ({ edits }) => edits.filter((edit) => !edit.isAcknowledged && !edit.isAutomatic).length,
+    ),
     syncError: useStore(syncErrorStore, ({ error }) => (error === null ? null : getErrorMessage(error))),
     syncNow,
   };

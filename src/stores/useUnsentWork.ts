@@ -5,10 +5,12 @@ import { useSyncStatus } from './useSyncStatus';
 
 /** Describes what exists only on this device, such as "2 changes and 1 photo"; null when nothing does. */
 export function useUnsentWork(): string | null {
-  const { unsentCount } = useSyncStatus();
-  const uploadCount = useStore(useUserStores().uploadQueue.store, (state) => state.uploads.length);
+  const { recordStore, uploadQueue } = useUserStores();
+  const stagedCount = useStore(recordStore, (state) => state.stagedEdits.length);
+  const changeCount = useSyncStatus().unsentCount + stagedCount;
+  const uploadCount = useStore(uploadQueue.store, (state) => state.uploads.length);
   const descriptions = [
-    ...(unsentCount > 0 ? [formatCount(unsentCount, 'change')] : []),
+    ...(changeCount > 0 ? [formatCount(changeCount, 'change')] : []),
     ...(uploadCount > 0 ? [formatCount(uploadCount, 'photo')] : []),
   ];
   return descriptions.join(' and ') || null;

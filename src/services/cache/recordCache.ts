@@ -23,9 +23,13 @@ function getChunkKey({ sequenceNumber }: QueuedEdit): string {
   return EDITS_KEY_PREFIX + Math.floor(sequenceNumber / EDITS_PER_CHUNK);
 }
 
+/** A corrupt value may have held records. Its removal and the checkpoint's reach the disk in one call. */
+export function discardStaleCheckpoint(storage: UserStorage): void {
+  if (storage.hasCorruptValues) void storage.write(CHECKPOINT_KEY, undefined);
+}
+
 export function readCheckpoint(storage: UserStorage): Checkpoint {
-  const checkpoint = storage.hasCorruptValues ? undefined : storage.read<Checkpoint>(CHECKPOINT_KEY);
-  return checkpoint ?? { cursor: 0, hasSynced: false, serverTimeMs: 0 };
+  return storage.read<Checkpoint>(CHECKPOINT_KEY) ?? { cursor: 0, hasSynced: false, serverTimeMs: 0 };
 }
 
 export function readRecords(storage: UserStorage): RecordTables {

@@ -10,6 +10,8 @@ import {
 export type LocalEdit = Schemas['Edit'] & {
   /** Only a creation adds a record; an update of a record that was deleted meanwhile has no effect. */
   isCreation?: boolean;
+  /** The user did not make this edit, so it is neither counted as unsent nor reported when it is rejected. */
+  isAutomatic?: boolean;
 };
 
 export type QueuedEdit = LocalEdit & {

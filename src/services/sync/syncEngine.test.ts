@@ -2,7 +2,7 @@ import { generateWardrobe } from '../../../benchmarks/generateWardrobe';
 import { createErrorResponse, createFakeApi, FAKE_API_URL } from '../../../test/createFakeApi';
 import { createMemoryStorage } from '../../../test/createMemoryStorage';
 import { openSyncEngine } from '../../../test/openSyncEngine';
-import { createItem, type RecordLists } from '../../../test/recordFactories';
+import { createItem, USER_ID, type RecordLists } from '../../../test/recordFactories';
 import { createApiClient } from '../api/apiClient';
 import type { EditRequest, SyncEngine } from './syncEngine';
 
@@ -138,6 +138,21 @@ describe('cache', () => {
     const { storage, startEngine } = await startSyncedEngine();
     const itemShardKey = [...storage.values.keys()].find((key) => key.includes('records:item:'));
     storage.values.set(itemShardKey ?? '', '[{"id":');
+
+    const restartedEngine = await startEngine();
+    await restartedEngine.runSync();
+
+    expect(restartedEngine.store.getState().records.item.get(item.id)).toEqual(item);
+  });
+
+  it('pulls everything again when the app restarts between dropping a corrupt value and the pull', async () => {
+    const { storage, startEngine } = await startSyncedEngine();
+    const itemShardKey = [...storage.values.keys()].find((key) => key.includes('records:item:'));
+    storage.values.set(itemShardKey ?? '', '[{"id":');
+    const offlineEngine = await startEngine();
+    offlineEngine.enqueueEdits([
+      { entity: 'user', id: USER_ID, operation: 'upsert', fields: { units: 'F' } },
+    ]);
 
     const restartedEngine = await startEngine();
     await restartedEngine.runSync();

@@ -2,7 +2,14 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ErrorCode, User } from '../../types/records';
 import { getResponseData, type ApiClient } from '../api/apiClient';
 import { entityValues } from '../api/schema';
-import { readCheckpoint, readEdits, readRecords, writeChanges, writeEdits } from '../cache/recordCache';
+import {
+  discardStaleCheckpoint,
+  readCheckpoint,
+  readEdits,
+  readRecords,
+  writeChanges,
+  writeEdits,
+} from '../cache/recordCache';
 import type { UserStorage } from '../cache/userStorage';
 import { correctEditTimes, selectNextBatch, toRequestEdit, type ClockReading } from './outgoingEdits';
 import { applyPendingEdits, type LocalEdit, type QueuedEdit } from './pendingEdits';
@@ -57,6 +64,7 @@ function loadState(storage: UserStorage, user: User): SyncState {
 
 export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
   const { apiClient, storage, user, signal, onEditsRejected, getDeviceTimeMs = Date.now } = options;
+  discardStaleCheckpoint(storage);
   const store = createStore(() => loadState(storage, user));
   let { cursor, serverTimeMs: latestServerTimeMs } = readCheckpoint(storage);
   let lastSequenceNumber = store.getState().edits.at(-1)?.sequenceNumber ?? 0;
@@ -113,16 +121,17 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     const { results } = await getResponseData(apiClient.POST('/sync', { body }));
     const resultsByEdit = new Map(batch.map((edit, index) => [edit, results[index]]));
     const { edits, records } = store.getState();
-    const rejections = results.filter((result) => result.status === 'rejected');
+    const hasRejections = results.some((result) => result.status === 'rejected');
     await updateState({
       edits: edits
         .filter((edit) => resultsByEdit.get(edit)?.status !== 'rejected')
         .map((edit) => (resultsByEdit.has(edit) ? { ...edit, isAcknowledged: true } : edit)),
-      records: rejections.length === 0 ? records : undefined,
+      records: hasRejections ? undefined : records,
     });
-    if (rejections.length > 0 && !signal.aborted) {
-      onEditsRejected(rejections.map((result) => result.error?.code ?? 'invalid_request'));
-    }
+    const errorCodes = results
+      .filter((result, index) => result.status === 'rejected' && !batch[index]?.isAutomatic)
+      .map((result) => result.error?.code ?? 'invalid_request');
+    if (errorCodes.length > 0 && !signal.aborted) onEditsRejected(errorCodes);
   }
 
   async function pushEdits(clock: ClockReading): Promise<void> {
