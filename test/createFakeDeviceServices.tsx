@@ -41,6 +41,7 @@ function createFakePhotoFiles(api: FakeApi, filePaths: Set<string>): PhotoFiles 
       if (!api.isReachable) throw new Error('Network request failed');
       filePaths.add(path);
     }),
+    deleteCachedFile: jest.fn(async () => {}),
     clearCache: jest.fn(async () => {}),
     listFiles: jest.fn(async (directory) => listFiles(directory)),
     deleteFile: jest.fn(async (path) => void filePaths.delete(path)),

@@ -64,6 +64,7 @@ export async function createBrowserPhotoFiles(): Promise<PhotoFiles> {
     getUri,
     deleteFile,
     hasFile: (path) => urisByPath.has(path),
+    deleteCachedFile: async () => {},
     clearCache: async () => {},
 
     async preparePhoto(sourceUri, directory, edit) {

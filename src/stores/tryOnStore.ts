@@ -1,7 +1,9 @@
 import { randomUUID } from 'expo-crypto';
+import { Image } from 'expo-image';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { getResponseData } from '../services/api/apiClient';
 import { hasErrorCode, isTransientError } from '../services/api/apiError';
+import type { RecordTables } from '../services/sync/recordTables';
 import type { Schemas } from '../types/records';
 import type { UserDependencies } from './storeDependencies';
 
@@ -22,13 +24,26 @@ export type TryOnState = {
 
 export type TryOnStore = StoreApi<TryOnState>;
 
-export function createTryOnStore({
-  apiClient,
-  recordActions,
-  syncNow,
-  uploadImage,
-  reportError,
-}: UserDependencies): TryOnStore {
+function hasDeletedPersonalImage(tables: RecordTables, previousTables: RecordTables): boolean {
+  return (['personPhoto', 'tryOnJob'] as const).some((entity) =>
+    [...previousTables[entity].keys()].some((id) => !tables[entity].has(id)),
+  );
+}
+
+/** expo-image keeps person photos and previews on disk, and cannot remove a single image. */
+function clearDiskCacheOnDeletion({ recordStore, reportError, signal }: UserDependencies): void {
+  const unsubscribe = recordStore.subscribe(({ serverRecords }, previousState) => {
+    if (hasDeletedPersonalImage(serverRecords, previousState.serverRecords)) {
+      Image.clearDiskCache().catch(reportError);
+    }
+  });
+  signal.addEventListener('abort', unsubscribe);
+}
+
+export function createTryOnStore(dependencies: UserDependencies): TryOnStore {
+  const { apiClient, recordActions, services, syncNow, uploadImage, reportError } = dependencies;
+  clearDiskCacheOnDeletion(dependencies);
+
   // A request whose response was lost is repeated under its id, so that it is counted once.
   const unconfirmedIdsBySelection = new Map<string, string>();
 
@@ -55,6 +70,7 @@ export function createTryOnStore({
       try {
         const imageKey = await uploadImage(photoUri, 'person');
         setState({ selectedPhotoId: recordActions.createRecord('personPhoto', { imageKey }) });
+        services.photoFiles.deleteCachedFile(photoUri).catch(reportError);
       } finally {
         setState({ isUploadingPhoto: false });
       }

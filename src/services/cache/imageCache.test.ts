@@ -1,5 +1,5 @@
 import { waitFor } from '@testing-library/react-native';
-import { createItem } from '../../../test/recordFactories';
+import { createItem, createTryOnJob } from '../../../test/recordFactories';
 import { startAppStores } from '../../../test/startAppStores';
 
 const item = createItem({ cutoutImageKey: 'cutout' });
@@ -47,6 +47,20 @@ it('deletes the images of a deleted item', async () => {
   app.api.deleteRecord('item', item.id);
 
   await app.getUserStores().syncNow();
+
+  expect(app.services.filePaths.size).toBe(0);
+});
+
+it('deletes the downloaded copy of a discarded try-on preview', async () => {
+  const job = createTryOnJob({ itemIds: [], resultImageKey: 'preview' });
+  const app = await startAppStores({ records: { tryOnJob: [job] } });
+  const { imageCache, recordActions, syncNow } = app.getUserStores();
+  await syncNow();
+  await imageCache.getLocalUri('preview');
+  expect(app.services.filePaths.size).toBe(1);
+
+  recordActions.deleteRecords('tryOnJob', [job.id]);
+  await syncNow();
 
   expect(app.services.filePaths.size).toBe(0);
 });

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ApiClient, ImageSize } from '../api/apiClient';
 import { getBackoffDelayMs } from '../api/backoff';
 import type { PhotoFiles } from '../device/deviceServices';
-import type { RecordTable } from '../sync/recordTables';
+import type { RecordTable, RecordTables } from '../sync/recordTables';
 import type { SyncState } from '../sync/syncEngine';
 import type { DeviceStatus } from '../sync/syncScheduler';
 
@@ -37,10 +37,15 @@ function listOfflineImages(items: RecordTable<'item'>): ImageReference[] {
   return (['thumbnail', 'full'] as const).flatMap((size) => keys.map((key) => ({ key, size })));
 }
 
-function listReferencedKeys(items: RecordTable<'item'>): string[] {
-  return [...items.values()]
-    .flatMap((item) => [item.cutoutImageKey, item.originalImageKey, item.fullBodyImageKey])
-    .filter((key) => key !== null);
+function listReferencedKeys({ item: items, tryOnJob: jobs }: RecordTables): string[] {
+  return [
+    ...[...items.values()].flatMap((item) => [
+      item.cutoutImageKey,
+      item.originalImageKey,
+      item.fullBodyImageKey,
+    ]),
+    ...[...jobs.values()].map((job) => job.resultImageKey),
+  ].filter((key) => key !== null);
 }
 
 /** Keeps a copy of every item's image in `directory`, because expo-image's own cache can be evicted. */
@@ -112,9 +117,9 @@ export function startImageCache(options: ImageCacheOptions): ImageCache {
     startDownloads();
   }
 
-  function pruneFiles(paths: ReadonlySet<string>, items: RecordTable<'item'>): void {
+  function pruneFiles(paths: ReadonlySet<string>, tables: RecordTables): void {
     const referencedPaths = new Set(
-      listReferencedKeys(items).flatMap((key) => [getPath(key, 'thumbnail'), getPath(key, 'full')]),
+      listReferencedKeys(tables).flatMap((key) => [getPath(key, 'thumbnail'), getPath(key, 'full')]),
     );
     const unusedPaths = [...paths].filter((path) => !referencedPaths.has(path));
     if (unusedPaths.length === 0) return;
@@ -126,14 +131,16 @@ export function startImageCache(options: ImageCacheOptions): ImageCache {
     const { paths } = store.getState();
     const { serverRecords, hasSynced } = recordStore.getState();
     if (!paths || !hasSynced || signal.aborted) return;
-    pruneFiles(paths, serverRecords.item);
+    pruneFiles(paths, serverRecords);
     backlog = listOfflineImages(serverRecords.item).filter(({ key, size }) => !paths.has(getPath(key, size)));
     startDownloads();
   }
 
   const unsubscribeFromRecords = recordStore.subscribe((state, previousState) => {
-    const hasItemChanges = state.serverRecords.item !== previousState.serverRecords.item;
-    if (hasItemChanges || state.hasSynced !== previousState.hasSynced) reconcileFiles();
+    const hasImageChanges = (['item', 'tryOnJob'] as const).some(
+      (entity) => state.serverRecords[entity] !== previousState.serverRecords[entity],
+    );
+    if (hasImageChanges || state.hasSynced !== previousState.hasSynced) reconcileFiles();
   });
   const unsubscribeFromDevice = deviceStatusStore.subscribe(endBackoff);
   signal.addEventListener('abort', () => {

@@ -71,7 +71,9 @@ export type PhotoFiles = {
   deleteFile(path: string): Promise<void>;
   /** Deletes recursively; does nothing if the directory is missing. */
   deleteDirectory(directory: string): Promise<void>;
-  /** Empties the cache directory, where the picker leaves its copy of every picked photo. */
+  /** Deletes the picker's copy of a photo. Does nothing unless `uri` is a file in the cache directory. */
+  deleteCachedFile(uri: string): Promise<void>;
+  /** Empties the cache directory, which can still hold picked photos and collage captures. */
   clearCache(): Promise<void>;
 };
 

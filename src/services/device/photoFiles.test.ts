@@ -111,3 +111,27 @@ it('clears the picker’s copies and keeps stored photos', async () => {
 
   expect([pickedFile.exists, storedFile.exists]).toEqual([false, true]);
 });
+
+it('keeps the files of Crashlytics when it clears the cache', async () => {
+  const crashReport = writeFile(new File(Paths.cache, 'com.crashlytics.data/report'), 'a');
+
+  await photoFiles.clearCache();
+
+  expect(crashReport.exists).toBe(true);
+});
+
+it('deletes a cached file by its URI', async () => {
+  const pickedFile = writeFile(new File(Paths.cache, 'ImagePicker/a.heic'), 'a');
+
+  await photoFiles.deleteCachedFile(pickedFile.uri);
+
+  expect(pickedFile.exists).toBe(false);
+});
+
+it('does not delete a stored photo as a cached file', async () => {
+  const storedFile = writeFile(new File(Paths.document, 'user/images/a.webp'), 'a');
+
+  await photoFiles.deleteCachedFile(storedFile.uri);
+
+  expect(storedFile.exists).toBe(true);
+});

@@ -3,6 +3,9 @@ import { Directory, File, FileMode, Paths, UploadType } from 'expo-file-system';
 import type { PhotoFiles } from './deviceServices';
 import { HEADER_BYTE_COUNT, renderPhoto } from './renderPhoto';
 
+// On iOS, Crashlytics writes its reports into this subdirectory of the cache directory.
+const CRASHLYTICS_DIRECTORY_NAME = 'com.crashlytics.data';
+
 function getFile(path: string): File {
   return new File(Paths.document, path);
 }
@@ -78,5 +81,14 @@ export const photoFiles: PhotoFiles = {
 
   deleteDirectory: async (directory) => deleteIfPresent(new Directory(Paths.document, directory)),
 
-  clearCache: async () => Paths.cache.list().forEach(deleteIfPresent),
+  async deleteCachedFile(uri) {
+    if (uri.startsWith(Paths.cache.uri)) deleteIfPresent(new File(uri));
+  },
+
+  async clearCache() {
+    Paths.cache
+      .list()
+      .filter((entry) => entry.name !== CRASHLYTICS_DIRECTORY_NAME)
+      .forEach(deleteIfPresent);
+  },
 };

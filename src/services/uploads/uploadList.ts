@@ -40,11 +40,15 @@ export function loadUploadList(
     isRetrying: false,
   }));
 
+  async function deletePhoto(photo: UploadPhoto): Promise<void> {
+    if (photo.step === 'picked') await photoFiles.deleteCachedFile(photo.uri);
+    else if (photo.path) await photoFiles.deleteFile(photo.path);
+  }
+
   async function eraseUpload({ id, photo }: Upload): Promise<void> {
-    const path = getPhotoPath(photo);
     // The entry goes first, so that no stored entry ever names a deleted file.
     const isErased = await storage.write(UPLOAD_KEY_PREFIX + id, undefined);
-    if (isErased && path) await photoFiles.deleteFile(path);
+    if (isErased) await deletePhoto(photo);
   }
 
   return {
@@ -59,7 +63,9 @@ export function loadUploadList(
       if (!previousUpload) return false;
       const nextUpload = { ...previousUpload, ...update };
       store.setState({ uploads: uploads.map((upload) => (upload === previousUpload ? nextUpload : upload)) });
-      await storage.write(UPLOAD_KEY_PREFIX + id, nextUpload);
+      const isStored = await storage.write(UPLOAD_KEY_PREFIX + id, nextUpload);
+      const isResized = previousUpload.photo.step === 'picked' && nextUpload.photo.step !== 'picked';
+      if (isStored && isResized) deletePhoto(previousUpload.photo).catch(reportError);
       return true;
     },
     removeUploads: (predicate) => {

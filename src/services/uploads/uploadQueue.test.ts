@@ -82,6 +82,29 @@ it('stores no absolute path for a prepared photo', async () => {
   expect(JSON.stringify(storedEntries)).not.toMatch('file://');
 });
 
+it('deletes the picker’s copy once the photo is resized', async () => {
+  const { app } = await startOfflineWithPhoto();
+
+  expect(app.services.photoFiles.deleteCachedFile).toHaveBeenCalledWith('file:///0.heic');
+});
+
+it('keeps the picker’s copy while the stored entry still names it', async () => {
+  const app = await startAppStores();
+  await runQueue();
+  app.setOnline(false);
+  app.services.photoFiles.preparePhoto.mockImplementationOnce(async () => {
+    await new Promise((resolve) => setTimeout(resolve, 1));
+    jest.mocked(AsyncStorage.multiSet).mockRejectedValueOnce(new Error('SQLITE_FULL'));
+    return { path: 'resized.jpg', width: 1, height: 1 };
+  });
+
+  addPhotos(app, 1);
+  await runQueue(1);
+
+  expect(getUploads(app)).toMatchObject([{ photo: { step: 'prepared' } }]);
+  expect(app.services.photoFiles.deleteCachedFile).not.toHaveBeenCalled();
+});
+
 it('repeats the same request after a 500, without uploading again', async () => {
   const app = await startAppStores();
   const removeHandler = app.api.handle('POST /items/:id/process', () =>
