@@ -2,14 +2,14 @@ import { execFileSync } from 'node:child_process';
 import { formatDayTitle, getMonthWeeks, getWeekdayInitials, shiftMonth } from './calendarDates';
 
 /** A process reads its time zone once, and Jest does not pass changes of `TZ` on, so this starts a new one. */
-function evaluateInTimeZone(timeZone: string, expression: string): string {
+function evaluateInTimeZone(timeZone: string, expression: string, locale = 'en_US'): string {
   const script = `
     const { toIsoDate } = require('./dates.ts');
     const { countDaysSince, formatSpokenDate } = require('./calendarDates.ts');
     console.log(String(${expression}));`;
   return execFileSync(process.execPath, ['--require', 'tsx/cjs', '--eval', script], {
     cwd: __dirname,
-    env: { ...process.env, TZ: timeZone, LC_ALL: 'en_US.UTF-8' },
+    env: { ...process.env, TZ: timeZone, LC_ALL: `${locale}.UTF-8` },
     encoding: 'utf8',
   }).trim();
 }
@@ -63,4 +63,8 @@ it.each([
   ['2025-12-24', 'Wed, Dec 24, 2025'],
 ])('titles %s as "%s"', (date, expected) => {
   expect(formatDayTitle(date, '2026-01-15')).toBe(expected);
+});
+
+it('formats Gregorian dates, like the month grid, in a locale that defaults to another calendar', () => {
+  expect(evaluateInTimeZone('UTC', "formatSpokenDate('2027-01-15')", 'th_TH')).toMatch('2027');
 });

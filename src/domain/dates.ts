@@ -2,10 +2,11 @@ import { format, isSameYear, parseISO } from 'date-fns';
 
 /**
  * Returns a function that formats a YYYY-MM-DD date or a YYYY-MM month in the device's locale. It parses and
- * formats in UTC, because an Intl formatter keeps its initial time zone when the device's changes.
+ * formats in UTC, because an Intl formatter keeps its initial time zone when the device's changes. The
+ * calendar is Gregorian in every locale, as the month grid is.
  */
 export function createDateFormatter(options: Intl.DateTimeFormatOptions): (isoDate: string) => string {
-  const dateFormat = new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' });
+  const dateFormat = new Intl.DateTimeFormat(undefined, { ...options, calendar: 'gregory', timeZone: 'UTC' });
   return (isoDate) => dateFormat.format(Date.parse(isoDate));
 }
 

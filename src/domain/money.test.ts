@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { LIMITS } from './limits';
 import { formatMoney, formatPriceInput, parsePrice } from './money';
 
-describe.each(['.', ','])('parsePrice with the decimal separator "%s"', (decimalSeparator) => {
+describe.each(['.', ',', '\u066b'])('parsePrice with the decimal separator "%s"', (decimalSeparator) => {
   it.each([
     ['60', 6000],
     ['60.5', 6050],
@@ -20,6 +20,8 @@ describe.each(['.', ','])('parsePrice with the decimal separator "%s"', (decimal
     ['€ 60', 6000],
     ['US$60', 6000],
     [' 60 EUR ', 6000],
+    ['\u0666\u0660\u066b\u0665', 6050],
+    ['\u06f6\u06f0', 6000],
   ])('reads %j as %i cents', (text, cents) => {
     expect(parsePrice(text, decimalSeparator)).toEqual({ isValid: true, cents });
   });

@@ -10,14 +10,22 @@ const UNGROUPED_PATTERN = /^(?<units>\d*)(?:[.,](?<fraction>\d{0,2}))?$/;
 const GROUPED_PATTERN =
   /^(?<units>[1-9]\d{0,2}(?<separator>[.,'’\s])(?:\d{2,3}\k<separator>)*\d{3})(?:(?!\k<separator>)[.,](?<fraction>\d{0,2}))?$/;
 
+/** Arabic and Persian keypads type their own digits, which start at U+0660 and U+06F0, and separator. */
+function toLatinNumerals(text: string): string {
+  return text
+    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16))
+    .replaceAll('\u066b', '.');
+}
+
 /** Reads a typed price. `decimalSeparator` is the locale's, and decides what "1,299" means. */
 export function parsePrice(text: string, decimalSeparator: string): ParsedPrice {
   if (text.trim() === '') return { isValid: true, cents: null };
 
-  const amount = text.trim().replace(CURRENCY_PATTERN, '').trim();
+  const amount = toLatinNumerals(text).trim().replace(CURRENCY_PATTERN, '').trim();
   const groups = (UNGROUPED_PATTERN.exec(amount) ?? GROUPED_PATTERN.exec(amount))?.groups;
   // Where the comma is the decimal separator, "1,299" has three decimals and is not a price.
-  const hasThreeDecimals = /^\d+[.,]\d{3}$/.test(amount) && amount.includes(decimalSeparator);
+  const hasThreeDecimals =
+    /^\d+[.,]\d{3}$/.test(amount) && amount.includes(toLatinNumerals(decimalSeparator));
   if (!groups || !/\d/.test(amount) || hasThreeDecimals) return { isValid: false, reason: 'format' };
 
   const units = Number(groups.units?.replace(/\D/g, ''));
