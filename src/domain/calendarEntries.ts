@@ -1,5 +1,5 @@
 import type { Item, OutfitPlan, WearLog, WritableFields } from '../types/records';
-import { normalizeSearchText, splitSearchTerms } from './text';
+import { compareStrings, normalizeSearchText, splitSearchTerms } from './text';
 import { formatCount, getItemName } from './vocabulary';
 
 export type CalendarEntry = WearLog & { entity: 'wearLog' | 'outfitPlan' };
@@ -22,7 +22,7 @@ export function listCalendarEntries(
   return entries.sort((first, second) => {
     if (first.date !== second.date) return first.date > second.date ? -1 : 1;
     if (first.entity !== second.entity) return first.entity === 'wearLog' ? -1 : 1;
-    return first.createdAt < second.createdAt ? -1 : 1;
+    return compareStrings(first.createdAt, second.createdAt);
   });
 }
 

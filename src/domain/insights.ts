@@ -1,6 +1,7 @@
 import type { Category, Color, Item, WearLog } from '../types/records';
 import { getMonth, shiftDate, shiftMonth } from './calendarDates';
 import { countByCategory } from './itemFilters';
+import { compareStrings } from './text';
 import { getCostPerWear, getItemWear, type WearStatistics, type WearSummary } from './wearStatistics';
 
 export const FORGOTTEN_AFTER_DAYS = 90;
@@ -42,13 +43,12 @@ export type InsightsInput = {
   today: string;
 };
 
-function compareText(first: string | null, second: string | null): number {
-  if (first === second) return 0;
-  return (first ?? '') < (second ?? '') ? -1 : 1;
+function compareLastWorn(first: ItemUsage, second: ItemUsage): number {
+  return compareStrings(first.lastWornOn ?? '', second.lastWornOn ?? '');
 }
 
 function compareCurrencies(first: string, second: string, userCurrency: string): number {
-  return Number(second === userCurrency) - Number(first === userCurrency) || compareText(first, second);
+  return Number(second === userCurrency) - Number(first === userCurrency) || compareStrings(first, second);
 }
 
 function toTallies<Value>(counts: Map<Value, number>): Tally<Value>[] {
@@ -132,14 +132,9 @@ export function computeInsights({
     categories: sortByCount(toTallies(countByCategory(activeItems))),
     colors: sortByCount(toTallies(countByMainColor(activeItems))),
     mostWorn: [...wornUsages]
-      .sort(
-        (first, second) =>
-          second.wearCount - first.wearCount || compareText(second.lastWornOn, first.lastWornOn),
-      )
+      .sort((first, second) => second.wearCount - first.wearCount || compareLastWorn(second, first))
       .slice(0, MOST_WORN_COUNT),
-    notWornLately: wornUsages
-      .filter((usage) => !recentUsages.has(usage))
-      .sort((first, second) => compareText(first.lastWornOn, second.lastWornOn)),
+    notWornLately: wornUsages.filter((usage) => !recentUsages.has(usage)).sort(compareLastWorn),
     neverWorn: usages.filter(({ wearCount }) => wearCount === 0),
     withCostPerWear: values.flatMap(({ currency }) => rankByCostPerWear(usages, currency)),
     withoutCostPerWear: usages.filter(({ costPerWear }) => costPerWear === null),

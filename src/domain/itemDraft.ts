@@ -1,4 +1,5 @@
 import type { Item, WritableFields } from '../types/records';
+import { getChangedFields } from './changedFields';
 import { formatPriceInput, parsePrice } from './money';
 
 /** The item editor's values. The brand and the price are the text as typed. */
@@ -27,12 +28,7 @@ export function createItemDraft(item: Item, decimalSeparator: string): ItemDraft
 
 /** The entries of `changes` that differ from `draft`, which drops a change that the user took back. */
 export function getEffectiveChanges(draft: ItemDraft, changes: Partial<ItemDraft>): Partial<ItemDraft> {
-  const savedValues: Record<string, unknown> = draft;
-  return Object.fromEntries(
-    Object.entries(changes).filter(
-      ([name, value]) => JSON.stringify(value) !== JSON.stringify(savedValues[name]),
-    ),
-  );
+  return getChangedFields(draft, changes);
 }
 
 /** Converts only the fields in `changes`, so that another device's edits to the others survive. */

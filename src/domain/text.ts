@@ -27,6 +27,11 @@ export function removeUnstorableCharacters(text: string): string {
   return text.replace(/[\0\ud800-\udfff]/gu, '');
 }
 
+/** Orders by code unit, which suits ISO dates and ids. */
+export function compareStrings(first: string, second: string): number {
+  return Number(first > second) - Number(first < second);
+}
+
 export function isSameName(firstName: string, secondName: string): boolean {
   return firstName.trim().toLowerCase() === secondName.trim().toLowerCase();
 }

@@ -5,7 +5,7 @@ export type ForecastDay = Schemas['ForecastDay'];
 export type WeatherLocation = { city: string } | { lat: number; lon: number };
 export type WeatherSnapshot = { location: WeatherLocation; days: ForecastDay[]; fetchedAt: number };
 
-export const FORECAST_MAX_AGE_MS = 3 * 60 * 60_000;
+const FORECAST_MAX_AGE_MS = 3 * 60 * 60_000;
 
 /** Null until the user has shared a position or typed a city. */
 export function getWeatherLocation({ locationMode, city, lat, lon }: User): WeatherLocation | null {

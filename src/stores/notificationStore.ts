@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { isTryOnPending } from '../domain/tryOn';
 import type { PermissionStatus } from '../services/device/deviceServices';
 import type { SyncState } from '../services/sync/syncEngine';
 import type { UserDependencies } from './storeDependencies';
@@ -11,7 +12,7 @@ export type NotificationStore = StoreApi<{ permissionStatus: PermissionStatus | 
 };
 
 function hasPendingTryOn({ records }: SyncState): boolean {
-  return [...records.tryOnJob.values()].some(({ status }) => status === 'queued' || status === 'running');
+  return [...records.tryOnJob.values()].some(isTryOnPending);
 }
 
 /** Keeps this device registered for push while the permission is granted. It never prompts at launch. */

@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { getChangedFields } from '../domain/changedFields';
 import type { EditRequest, SyncEngine } from '../services/sync/syncEngine';
 import type { Entity, WritableFields } from '../types/records';
 import type { ToastActions } from './toastStore';
@@ -21,15 +22,6 @@ export type RecordActions = {
   selectCloset: (closetId: string) => void;
 };
 
-/** Conflicts resolve per field, so sending an unchanged field could overwrite another device's edit. */
-function getChangedFields(record: Record<string, unknown>, fields: object): Record<string, unknown> {
-  return Object.fromEntries(
-    Object.entries(fields).filter(
-      ([name, value]) => value !== undefined && JSON.stringify(value) !== JSON.stringify(record[name]),
-    ),
-  );
-}
-
 function createDeletions(entity: Entity, ids: readonly string[]): EditRequest[] {
   return ids.map((id) => ({ entity, id, operation: 'delete' }));
 }
@@ -43,6 +35,7 @@ export function createRecordActions(
     const table = engine.store.getState().records[entity];
     const requests = updates.flatMap(({ id, fields }): EditRequest[] => {
       const record = table.get(id);
+      // Conflicts resolve per field, so sending an unchanged field could overwrite another device's edit.
       const changedFields = record ? getChangedFields(record, fields) : {};
       const hasChanges = Object.keys(changedFields).length > 0;
       return hasChanges ? [{ entity, id, operation: 'upsert', fields: changedFields }] : [];

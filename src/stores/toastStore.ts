@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-export const TOAST_DURATION_MS = 4000;
-export const ACTION_TOAST_DURATION_MS = 6000;
+const TOAST_DURATION_MS = 4000;
+const ACTION_TOAST_DURATION_MS = 6000;
 
 export type ToastOptions = {
   message: string;

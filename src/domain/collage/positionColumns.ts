@@ -1,5 +1,5 @@
 import { sumValues } from '../numbers';
-import { type Box } from './canvas';
+import type { Box } from './canvas';
 import {
   getColumnHeight,
   getColumnWidth,

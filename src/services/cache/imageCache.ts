@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { getItemImageKey } from '../../domain/itemImage';
 import type { ApiClient, ImageSize } from '../api/apiClient';
 import { getBackoffDelayMs } from '../api/backoff';
 import type { PhotoFiles } from '../device/deviceServices';
@@ -31,9 +32,7 @@ type ImageCacheOptions = {
 
 /** Thumbnails come first, because they make the whole closet usable offline soonest. */
 function listOfflineImages(items: RecordTable<'item'>): ImageReference[] {
-  const keys = [...items.values()]
-    .filter((item) => item.status !== 'processing')
-    .map((item) => item.cutoutImageKey ?? item.originalImageKey);
+  const keys = [...items.values()].filter((item) => item.status !== 'processing').map(getItemImageKey);
   return (['thumbnail', 'full'] as const).flatMap((size) => keys.map((key) => ({ key, size })));
 }
 

@@ -19,9 +19,9 @@ export type PhotoPicker = {
   getPendingPhotoUris(): Promise<string[]>;
 };
 
-export type ImageSize = { width: number; height: number };
+export type PixelSize = { width: number; height: number };
 
-export type StoredPhoto = ImageSize & { path: string };
+export type StoredPhoto = PixelSize & { path: string };
 
 export type PhotoEdit = {
   /** Clockwise; applied before `crop`. */
@@ -90,7 +90,7 @@ export type Sharing = {
 
 export type ViewCapture = {
   /** Renders a view with `collapsable={false}` to a temporary PNG of `size` pixels and returns its URI. */
-  captureView(viewRef: RefObject<View | null>, size: ImageSize): Promise<string>;
+  captureView(viewRef: RefObject<View | null>, size: PixelSize): Promise<string>;
 };
 
 export type DatePickerProps = {

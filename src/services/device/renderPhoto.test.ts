@@ -1,5 +1,5 @@
 import { ImageManipulator } from 'expo-image-manipulator';
-import type { ImageSize } from './deviceServices';
+import type { PixelSize } from './deviceServices';
 import { renderPhoto } from './renderPhoto';
 
 jest.mock('expo-image-manipulator', () => ({
@@ -10,19 +10,19 @@ jest.mock('expo-image-manipulator', () => ({
 const JPEG_SOURCE = { uri: 'file:///cache/photo.jpg', header: Buffer.from('\xff\xd8\xff', 'latin1') };
 
 /** Tracks the size as the native context does, and rejects a crop out of bounds as Android does. */
-function createFakeContext(sourceSize: ImageSize) {
+function createFakeContext(sourceSize: PixelSize) {
   let size = sourceSize;
   const context = {
     rotate(degrees: number) {
       size = degrees === 180 ? size : { width: size.height, height: size.width };
     },
-    crop({ originX, originY, width, height }: ImageSize & { originX: number; originY: number }) {
+    crop({ originX, originY, width, height }: PixelSize & { originX: number; originY: number }) {
       if (originX + width > size.width || originY + height > size.height) {
         throw new RangeError('The crop rectangle exceeds the image');
       }
       size = { width, height };
     },
-    resize(targetSize: ImageSize) {
+    resize(targetSize: PixelSize) {
       size = targetSize;
       return context;
     },

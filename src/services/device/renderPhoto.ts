@@ -1,6 +1,6 @@
 import { ImageManipulator, SaveFormat, type ActionCrop } from 'expo-image-manipulator';
 import { LIMITS } from '../../domain/limits';
-import type { ImageSize, PhotoEdit } from './deviceServices';
+import type { PixelSize, PhotoEdit } from './deviceServices';
 
 // At this quality even 2048 x 2048 pixels of noise stay under LIMITS.imageBytes.
 const COMPRESSION_QUALITY = 0.85;
@@ -8,10 +8,10 @@ const COMPRESSION_QUALITY = 0.85;
 const ALPHA_FORMAT_SIGNATURE = /^(.PNG|GIF8|RIFF.{4}WEBP|.{4}ftypavif)/s;
 export const HEADER_BYTE_COUNT = 12;
 
-export type RenderedPhoto = ImageSize & { uri: string; extension: string };
+export type RenderedPhoto = PixelSize & { uri: string; extension: string };
 
 /** Rounds the edges rather than the size, because Android rejects a rectangle that overshoots by a pixel. */
-function getCropRectangle(crop: NonNullable<PhotoEdit['crop']>, size: ImageSize): ActionCrop['crop'] {
+function getCropRectangle(crop: NonNullable<PhotoEdit['crop']>, size: PixelSize): ActionCrop['crop'] {
   const originX = Math.min(Math.round(crop.x * size.width), size.width - 1);
   const originY = Math.min(Math.round(crop.y * size.height), size.height - 1);
   const right = Math.min(Math.round((crop.x + crop.width) * size.width), size.width);
@@ -19,7 +19,7 @@ function getCropRectangle(crop: NonNullable<PhotoEdit['crop']>, size: ImageSize)
   return { originX, originY, width: Math.max(right - originX, 1), height: Math.max(bottom - originY, 1) };
 }
 
-function getUploadSize({ width, height }: ImageSize): ImageSize {
+function getUploadSize({ width, height }: PixelSize): PixelSize {
   const scale = Math.min(LIMITS.imageSidePixels / Math.max(width, height), 1);
   return { width: Math.max(Math.round(width * scale), 1), height: Math.max(Math.round(height * scale), 1) };
 }
@@ -35,7 +35,7 @@ export async function renderPhoto(
       context.rotate(edit.rotationDegrees);
     }
     const uprightImage = await context.renderAsync();
-    let size: ImageSize = { width: uprightImage.width, height: uprightImage.height };
+    let size: PixelSize = { width: uprightImage.width, height: uprightImage.height };
     // The garbage collector does not see the native bitmap, which is 190 MB for 48 megapixels.
     uprightImage.release();
 

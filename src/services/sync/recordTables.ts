@@ -1,3 +1,4 @@
+import { compareStrings } from '../../domain/text';
 import type { Closet, Entity, EntityRecord, Schemas } from '../../types/records';
 import { entityValues } from '../api/schema';
 
@@ -45,9 +46,6 @@ export function applyChanges(tables: RecordTables, changes: readonly Change[]): 
   changes.forEach(({ entity, id, record }) => draft.setRecord(entity, id, record));
   return draft.getTables();
 }
-
-const compareStrings = (first: string, second: string): number =>
-  Number(first > second) - Number(first < second);
 
 export function compareByCreation(first: AnyRecord, second: AnyRecord): number {
   return compareStrings(first.createdAt, second.createdAt) || compareStrings(first.id, second.id);

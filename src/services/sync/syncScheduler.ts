@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { isTryOnPending } from '../../domain/tryOn';
 import { getBackoffDelayMs } from '../api/backoff';
 import type { RecordTables } from './recordTables';
 import type { SyncEngine } from './syncEngine';
@@ -17,8 +18,7 @@ export type SyncScheduler = {
 
 function hasPendingJob({ item, tryOnJob }: RecordTables): boolean {
   return (
-    [...item.values()].some(({ isProcessing }) => isProcessing) ||
-    [...tryOnJob.values()].some(({ status }) => status === 'queued' || status === 'running')
+    [...item.values()].some(({ isProcessing }) => isProcessing) || [...tryOnJob.values()].some(isTryOnPending)
   );
 }
 
