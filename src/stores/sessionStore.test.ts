@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 import { createErrorResponse } from '../../test/createFakeApi';
-import { createItem } from '../../test/recordFactories';
+import { createItem, createUser } from '../../test/recordFactories';
 import { startAppStores, type TestStores } from '../../test/startAppStores';
 
 const item = createItem();
@@ -33,18 +33,20 @@ it('signs in once when a link is opened twice', async () => {
   expect(app.api.requests.filter(({ route }) => route === 'POST /auth/verify')).toHaveLength(1);
 });
 
-it('signs in although the server refuses the time zone', async () => {
+it.each([
+  ['timeZone', { token: 'link', currency: 'USD', units: 'C' }],
+  ['currency', { token: 'link', units: 'C' }],
+])('signs in although the server refuses the %s', async (refusedField, expectedBody) => {
   const app = await startAppStores({ isSignedIn: false });
-  const removeHandler = app.api.handle('POST /auth/verify', () => {
-    removeHandler();
-    return createErrorResponse(400, 'invalid_request');
-  });
+  app.api.handle<object>('POST /auth/verify', ({ body }) =>
+    refusedField in body
+      ? createErrorResponse(400, 'invalid_request')
+      : { body: { sessionToken: 'token', user: createUser() } },
+  );
 
   await app.stores.sessionStore.actions.verifySignInToken('link');
 
-  expect(app.api.requests.findLast(({ route }) => route === 'POST /auth/verify')?.body).toEqual({
-    token: 'link',
-  });
+  expect(app.api.requests.findLast(({ route }) => route === 'POST /auth/verify')?.body).toEqual(expectedBody);
   expect(getStatus(app)).toBe('signedIn');
 });
 

@@ -1,22 +1,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Image } from 'expo-image';
-import { getCalendars, getLocales } from 'expo-localization';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { getResponseData } from '../services/api/apiClient';
-import { hasErrorCode, type ApiError } from '../services/api/apiError';
+import type { ApiError } from '../services/api/apiError';
 import { getErrorMessage } from '../services/api/errorMessages';
 import { eraseUserFiles, getUserDirectories } from '../services/cache/userDirectories';
 import { eraseUserStorage, openUserStorage } from '../services/cache/userStorage';
-import type { User } from '../types/records';
 import { createUserStores, type UserStores } from './createUserStores';
+import { requestSession, type StoredSession } from './requestSession';
 import type { AppDependencies } from './storeDependencies';
 
 export const SESSION_STORAGE_KEY = 'session';
 
 const WRITE_FAILURE_MESSAGE = 'Couldn’t save to this phone. Free up some storage so your changes are kept.';
-
-/** The user is stored with the token because the keychain survives a reinstall and the cache does not. */
-export type StoredSession = { sessionToken: string; user: User };
 
 export type SessionStatus = 'restoring' | 'signedOut' | 'signedIn';
 
@@ -39,15 +34,6 @@ type SessionState = {
 
 export type SessionStore = StoreApi<SessionState> & { actions: SessionActions };
 
-function getAccountDefaults(): { timeZone: string; currency?: string; units: User['units'] } {
-  const [locale] = getLocales();
-  return {
-    timeZone: getCalendars()[0].timeZone ?? 'UTC',
-    currency: locale.currencyCode ?? undefined,
-    units: locale.temperatureUnit === 'fahrenheit' ? 'F' : 'C',
-  };
-}
-
 export function createSessionStore(app: AppDependencies, appSignal: AbortSignal): SessionStore {
   const { apiClient, services, toastActions, reportError } = app;
   const store = createStore<SessionState>(() => ({ status: 'restoring', userStores: null }));
@@ -65,18 +51,6 @@ export function createSessionStore(app: AppDependencies, appSignal: AbortSignal)
       await endSession({ keepsUnsentWork: error.code !== 'account_deleted' });
       toastActions.showToast({ message: getErrorMessage(error) });
     });
-  }
-
-  /** A phone can report a time zone or currency that the server refuses, which must not prevent sign-in. */
-  async function requestSession(token: string): Promise<StoredSession> {
-    try {
-      return await getResponseData(
-        apiClient.POST('/auth/verify', { body: { token, ...getAccountDefaults() } }),
-      );
-    } catch (error) {
-      if (!hasErrorCode(error, 'invalid_request')) throw error;
-      return getResponseData(apiClient.POST('/auth/verify', { body: { token } }));
-    }
   }
 
   async function startSession({ sessionToken, user }: StoredSession): Promise<void> {
@@ -138,7 +112,7 @@ export function createSessionStore(app: AppDependencies, appSignal: AbortSignal)
     verifySignInToken: (token) =>
       runTransition(async () => {
         if (store.getState().status === 'signedIn') return;
-        const session = await requestSession(token);
+        const session = await requestSession(apiClient, token);
         await services.secureStorage.setItem(SESSION_STORAGE_KEY, JSON.stringify(session));
         await startSession(session);
       }),
