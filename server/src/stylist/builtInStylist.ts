@@ -124,7 +124,8 @@ export function describeOutfitForTomorrow(context: StylistContext): string | nul
 /** The ids of the items that can replace `itemId` beside `keptItemIds`, under the request in `context.messages`. */
 export function rankReplacements(itemId: string, keptItemIds: string[], context: StylistContext): string[] {
   const conversation = replayConversation(context);
-  const { garments, request } = conversation;
+  const { garments } = conversation;
+  const request = conversation.getRequest();
   const replaced = garments.find(({ id }) => id === itemId);
   if (replaced === undefined) return [];
 

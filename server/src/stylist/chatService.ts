@@ -45,15 +45,25 @@ async function askStylist(
 }
 
 /** Messages are ordered by `createdAt`, so each gets a later one than the last, also within one millisecond. */
-async function insertMessage(
+async function insertExchange(
   transaction: UserTransaction,
-  id: string,
-  fields: Pick<ChatMessage, 'role' | 'text' | 'outfitSuggestion'>,
+  { id, text }: ChatRequest,
+  reply: StylistReply,
 ): Promise<ChatMessage> {
   const [lastMessage] = await listLatestMessages(transaction.client, transaction.userId, 1);
   const earliestTimeMs = lastMessage === undefined ? 0 : Date.parse(lastMessage.createdAt) + 1;
-  const createdAt = new Date(Math.max(transaction.now.getTime(), earliestTimeMs)).toISOString();
-  return insertRecord(transaction, 'chatMessage', id, { ...fields, createdAt });
+  const questionTimeMs = Math.max(transaction.now.getTime(), earliestTimeMs);
+  await insertRecord(transaction, 'chatMessage', id, {
+    role: 'user',
+    text,
+    outfitSuggestion: null,
+    createdAt: new Date(questionTimeMs).toISOString(),
+  });
+  return insertRecord(transaction, 'chatMessage', getReplyId(id), {
+    role: 'assistant',
+    ...reply,
+    createdAt: new Date(questionTimeMs + 1).toISOString(),
+  });
 }
 
 /** Stores the question with its reply. A repeated or failed request does not count toward the daily limit. */
@@ -80,12 +90,7 @@ export async function sendChatMessage(
         await releaseQuota(transaction, CHAT_QUOTA, reservedAt);
         return concurrentReply;
       }
-      await insertMessage(transaction, request.id, {
-        role: 'user',
-        text: request.text,
-        outfitSuggestion: null,
-      });
-      return insertMessage(transaction, replyId, { role: 'assistant', ...reply });
+      return insertExchange(transaction, request, reply);
     });
   } catch (error) {
     await withUserLock(dependencies, userId, (transaction) =>

@@ -37,8 +37,10 @@ export async function loadStylistContext(
   messages: EntityRecord<'chatMessage'>[] = [],
 ): Promise<StylistContext> {
   const { pool, clock } = dependencies;
-  await getRecord(pool, userId, 'closet', closetId);
-  const user = await getRecord(pool, userId, 'user', userId);
+  const [user] = await Promise.all([
+    getRecord(pool, userId, 'user', userId),
+    getRecord(pool, userId, 'closet', closetId),
+  ]);
   const [items, forecast] = await Promise.all([
     listStylistItems(pool, userId, closetId),
     loadForecast(dependencies, user),

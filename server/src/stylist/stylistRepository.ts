@@ -3,15 +3,23 @@ import { listRecords } from '../sync/recordRepository.ts';
 import type { EntityRecord } from '../sync/recordSchemas.ts';
 import type { StylistItem } from './stylist.ts';
 
+type ListField = 'colors' | 'seasons' | 'occasions';
+type StylistItemRow = Omit<StylistItem, ListField> & Record<ListField, string>;
+
+/** The cast holds because sync validates these values against their enums before they are stored. */
+function splitEnumList<Value extends string>(text: string): Value[] {
+  return text === '' ? [] : (text.split(' ') as Value[]);
+}
+
 export async function listStylistItems(
   database: Database,
   userId: string,
   closetId: string,
 ): Promise<StylistItem[]> {
-  // pg parses JSON several times faster than array literals.
-  const { rows } = await database.query<StylistItem>(
-    `select id, name, category, garment_type as "garmentType",
-            to_json(colors) as colors, to_json(seasons) as seasons, to_json(occasions) as occasions,
+  // Arrays and JSON cost more than plain text to encode in PostgreSQL and to parse in pg.
+  const { rows } = await database.query<StylistItemRow>(
+    `select id, name, category, garment_type as "garmentType", array_to_string(colors, ' ') as colors,
+            array_to_string(seasons, ' ') as seasons, array_to_string(occasions, ' ') as occasions,
             coalesce(wear.wear_count, 0) as "wearCount", wear.last_worn as "lastWorn"
      from items
      left join (
@@ -23,7 +31,12 @@ export async function listStylistItems(
      order by created_at, id`,
     [userId, closetId],
   );
-  return rows;
+  return rows.map((row) => ({
+    ...row,
+    colors: splitEnumList(row.colors),
+    seasons: splitEnumList(row.seasons),
+    occasions: splitEnumList(row.occasions),
+  }));
 }
 
 /** The newest `count` messages, oldest first. With `until`, only those created at or before it. */

@@ -5,7 +5,7 @@ import { createGarment, isRightForTemperature } from '../../src/stylist/engine/g
 import type { StylistItem } from '../../src/stylist/stylist.ts';
 import { createForecast } from '../weather/createForecast.ts';
 import { QUESTIONS } from './questions.ts';
-import { createStylistItem, startConversation } from './stylistFixtures.ts';
+import { createStylistItem, startConversation, TODAY } from './stylistFixtures.ts';
 
 const PARAMETERS = { seed: 2027, numRuns: 200 };
 
@@ -52,7 +52,9 @@ function checkSuggestions(checkSuggestion: (suggestion: Suggestion) => void): Pr
         items,
         forecast: createForecast({ tempMax, tempMin: tempMax - 8, precipProb }),
       });
-      const wearableItems = items.filter((item) => isRightForTemperature(createGarment(item), tempMax));
+      const wearableItems = items.filter((item) =>
+        isRightForTemperature(createGarment(item, TODAY), tempMax),
+      );
       const replies = [await ask(question), await ask(followUp)];
       // A follow-up may answer that the closet has nothing warmer, without an outfit.
       for (const { itemNames } of replies.filter(
@@ -68,7 +70,7 @@ function checkSuggestions(checkSuggestion: (suggestion: Suggestion) => void): Pr
 }
 
 function countSlot(items: StylistItem[], slot: string): number {
-  return items.filter((item) => createGarment(item).slot === slot).length;
+  return items.filter((item) => createGarment(item, TODAY).slot === slot).length;
 }
 
 function hasBase(items: StylistItem[]): boolean {

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { suggestOutfit } from '../../src/stylist/builtInStylist.ts';
 import { createGarment, sumWarmth } from '../../src/stylist/engine/garment.ts';
 import { COLD_RAIN, createForecast, HEAT_WAVE, MILD } from '../weather/createForecast.ts';
-import { createContext, createStylistItem, ITEMS, startConversation } from './stylistFixtures.ts';
+import { createContext, createStylistItem, ITEMS, startConversation, TODAY } from './stylistFixtures.ts';
 
 const coldRain = createForecast(COLD_RAIN);
 
@@ -11,7 +11,7 @@ function selectItems(...names: string[]) {
 }
 
 function getWarmth(itemNames: string[]): number {
-  return sumWarmth(selectItems(...itemNames).map(createGarment));
+  return sumWarmth(selectItems(...itemNames).map((item) => createGarment(item, TODAY)));
 }
 
 describe('what to wear', () => {

@@ -52,15 +52,16 @@ export const ITEMS = [
   createStylistItem('Brown sandals', 'sandals', 'brown'),
 ];
 
+export const TODAY = '2027-01-15';
+
 /** A mild Friday. */
 export function createContext(fields: Partial<StylistContext> = {}): StylistContext {
-  const today = '2027-01-15';
   return {
     items: ITEMS,
     forecast: createForecast(MILD),
     messages: [],
     units: 'C',
-    today,
+    today: TODAY,
     season: 'winter',
     ...fields,
   };

@@ -1,6 +1,7 @@
 import { createGarment, type Garment } from '../engine/garment.ts';
+import { createClosetIndex, type ClosetIndex } from '../intent/closetIndex.ts';
 import type { Intent } from '../intent/intent.ts';
-import { createClosetIndex, type ClosetIndex, type ItemReference } from '../intent/itemReferences.ts';
+import type { ItemReference } from '../intent/itemReferences.ts';
 import { parseIntent } from '../intent/parseIntent.ts';
 import type { StylistContext } from '../stylist.ts';
 import {
@@ -12,31 +13,34 @@ import {
 } from './outfitRequest.ts';
 import { planOutfit, type Wardrobe } from './planOutfit.ts';
 
+/** The state after today's messages. Each getter parses only the earlier messages that it depends on. */
 export type Conversation = Wardrobe & {
   closetIndex: ClosetIndex;
-  request: OutfitRequest;
   /** The outfits suggested today, oldest first. */
   outfits: Garment[][];
-  subject?: ItemReference;
+  /** Before any reply, this is today's pick, which the app shows above the messages. */
+  getCurrentOutfit: () => Garment[];
+  getRequest: () => OutfitRequest;
+  getSubject: () => ItemReference | undefined;
 };
 
 export function createWardrobe(context: StylistContext): Wardrobe {
-  return { ...context, garments: context.items.map(createGarment) };
+  return { ...context, garments: context.items.map((item) => createGarment(item, context.today)) };
 }
 
-/** Before any reply, a follow-up is about today's suggestion, which the app shows above the messages. */
-export function getCurrentOutfit(conversation: Conversation): Garment[] {
-  return conversation.outfits.at(-1) ?? planOutfit(DEFAULT_REQUEST, conversation).outfit;
+function memoize<Value extends object>(computeValue: () => Value): () => Value {
+  let value: Value | undefined;
+  return () => (value ??= computeValue());
 }
 
 /** The request after `intent`, for a reply that suggested `outfit`. */
 function getNextRequest(conversation: Conversation, intent: Intent, outfit: Garment[]): OutfitRequest {
   if (intent.type === 'followUp') {
-    return refineRequest(conversation.request, intent.details, getCurrentOutfit(conversation));
+    return refineRequest(conversation.getRequest(), intent.details, conversation.getCurrentOutfit());
   }
   if (intent.type === 'earlierOutfit')
-    return { ...conversation.request, adjustments: [], included: [], excludedIds: new Set() };
-  if (!('details' in intent)) return outfit.length > 0 ? DEFAULT_REQUEST : conversation.request;
+    return { ...conversation.getRequest(), adjustments: [], included: [], excludedIds: new Set() };
+  if (!('details' in intent)) return outfit.length > 0 ? DEFAULT_REQUEST : conversation.getRequest();
 
   const request = createRequest(intent.details);
   if (intent.type === 'outfit') return request;
@@ -45,29 +49,41 @@ function getNextRequest(conversation: Conversation, intent: Intent, outfit: Garm
   return { ...request, included };
 }
 
-function getSubject(intent: Intent): ItemReference | undefined {
+function getNextSubject(conversation: Conversation, intent: Intent): ItemReference | undefined {
+  if (intent.type === 'followUp') return intent.details.included[0] ?? conversation.getSubject();
   if ('details' in intent) return intent.details.included[0];
   return 'reference' in intent ? intent.reference : undefined;
 }
 
-/** The stylist stores nothing: it rebuilds its state by parsing today's messages again. */
+/** The state after `question` and a reply that suggested `outfit`, which is empty for a text reply. */
+function appendExchange(conversation: Conversation, question: string, outfit: Garment[]): Conversation {
+  const getIntent = memoize(() => parseIntent(question, conversation));
+  return {
+    ...conversation,
+    ...(outfit.length > 0 && { outfits: [...conversation.outfits, outfit], getCurrentOutfit: () => outfit }),
+    getRequest: memoize(() => getNextRequest(conversation, getIntent(), outfit)),
+    getSubject: () => getNextSubject(conversation, getIntent()),
+  };
+}
+
+/** The stylist stores nothing: it rebuilds its state from today's messages. */
 export function replayConversation(context: StylistContext): Conversation {
   const wardrobe = createWardrobe(context);
   const garmentsById = new Map(wardrobe.garments.map((garment) => [garment.id, garment]));
-  const closetIndex = createClosetIndex(wardrobe.garments);
-  let conversation: Conversation = { ...wardrobe, closetIndex, request: DEFAULT_REQUEST, outfits: [] };
+  let conversation: Conversation = {
+    ...wardrobe,
+    closetIndex: createClosetIndex(wardrobe.garments),
+    outfits: [],
+    getCurrentOutfit: memoize(() => planOutfit(DEFAULT_REQUEST, wardrobe).outfit),
+    getRequest: () => DEFAULT_REQUEST,
+    getSubject: () => undefined,
+  };
 
   const messages = context.messages.filter(({ date }) => date === context.today);
-  messages.forEach((message, index) => {
-    if (message.role !== 'user') return;
-    const intent = parseIntent(message.text, conversation);
+  messages.forEach(({ role, text }, index) => {
+    if (role !== 'user') return;
     const outfit = (messages[index + 1]?.outfitSuggestion ?? []).flatMap((id) => garmentsById.get(id) ?? []);
-    conversation = {
-      ...conversation,
-      request: getNextRequest(conversation, intent, outfit),
-      outfits: outfit.length > 0 ? [...conversation.outfits, outfit] : conversation.outfits,
-      subject: getSubject(intent) ?? (intent.type === 'followUp' ? conversation.subject : undefined),
-    };
+    conversation = appendExchange(conversation, text, outfit);
   });
   return conversation;
 }

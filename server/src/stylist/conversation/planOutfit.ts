@@ -65,8 +65,10 @@ export function createCriteria(
     scoreOffsets.set(id, (scoreOffsets.get(id) ?? 0) + score);
 
   const colorDirection = Math.sign(countSteps(adjustments, 'moreColorful', 'moreNeutral'));
-  for (const garment of garments.filter(isColorful))
-    addScore(garment, colorDirection * COLOR_PREFERENCE_SCORE);
+  if (colorDirection !== 0) {
+    for (const garment of garments.filter(isColorful))
+      addScore(garment, colorDirection * COLOR_PREFERENCE_SCORE);
+  }
   // "All black" can fill the whole outfit, while "something red" is met by one piece.
   for (const { matches } of included.filter(({ term, colors }) => term === null && colors.length > 0)) {
     for (const garment of matches.filter((match) => !isColorful(match))) addScore(garment, NAMED_COLOR_SCORE);

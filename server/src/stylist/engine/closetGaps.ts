@@ -1,27 +1,27 @@
-import type { Category, Color, GarmentType } from '../../items/vocabulary.ts';
+import { getCategory, type Color, type GarmentType } from '../../items/vocabulary.ts';
 import { createGarment, getGarmentType, type Garment, type Slot } from './garment.ts';
 import { scorePair } from './scoring.ts';
 
-const STAPLES: [Category, GarmentType, Color[]][] = [
-  ['top', 'shirt', ['white', 'blue']],
-  ['top', 't-shirt', ['white', 'black', 'gray']],
-  ['top', 'sweater', ['navy', 'cream', 'gray']],
-  ['top', 'cardigan', ['gray', 'cream']],
-  ['bottom', 'jeans', ['blue', 'black']],
-  ['bottom', 'pants', ['black', 'navy', 'beige']],
-  ['bottom', 'shorts', ['beige', 'navy']],
-  ['bottom', 'leggings', ['black']],
-  ['dress', 'dress', ['black', 'navy']],
-  ['shoes', 'sneakers', ['white', 'black']],
-  ['shoes', 'boots', ['black', 'brown']],
-  ['shoes', 'loafers', ['brown', 'black']],
-  ['outerwear', 'blazer', ['navy', 'black']],
-  ['outerwear', 'jacket', ['blue', 'black']],
-  ['outerwear', 'coat', ['beige', 'navy']],
-  ['outerwear', 'raincoat', ['navy', 'olive']],
-  ['bag', 'tote', ['brown', 'black']],
-  ['accessory', 'belt', ['brown', 'black']],
-  ['accessory', 'scarf', ['gray', 'cream']],
+const STAPLES: [GarmentType, Color[]][] = [
+  ['shirt', ['white', 'blue']],
+  ['t-shirt', ['white', 'black', 'gray']],
+  ['sweater', ['navy', 'cream', 'gray']],
+  ['cardigan', ['gray', 'cream']],
+  ['jeans', ['blue', 'black']],
+  ['pants', ['black', 'navy', 'beige']],
+  ['shorts', ['beige', 'navy']],
+  ['leggings', ['black']],
+  ['dress', ['black', 'navy']],
+  ['sneakers', ['white', 'black']],
+  ['boots', ['black', 'brown']],
+  ['loafers', ['brown', 'black']],
+  ['blazer', ['navy', 'black']],
+  ['jacket', ['blue', 'black']],
+  ['coat', ['beige', 'navy']],
+  ['raincoat', ['navy', 'olive']],
+  ['tote', ['brown', 'black']],
+  ['belt', ['brown', 'black']],
+  ['scarf', ['gray', 'cream']],
 ];
 
 const OUTFIT_STRUCTURES: Slot[][] = [
@@ -34,9 +34,9 @@ export type ClosetGap = { garment: Garment; outfitCount: number };
 /** Garments that combine alike, represented by one of them. */
 type GarmentGroup = { garment: Garment; count: number };
 
-export function createUnownedGarment(category: Category, garmentType: GarmentType, colors: Color[]): Garment {
+export function createUnownedGarment(garmentType: GarmentType, colors: Color[], today: string): Garment {
   const item = { id: '', name: '', seasons: [], occasions: [], wearCount: 0, lastWorn: null };
-  return createGarment({ ...item, category, garmentType, colors });
+  return createGarment({ ...item, category: getCategory(garmentType), garmentType, colors }, today);
 }
 
 function groupGarments(garments: Garment[]): GarmentGroup[] {
@@ -93,11 +93,11 @@ export function rankPurchases(candidates: Garment[], garments: Garment[]): Close
 }
 
 /** The staples whose type and color no item in `garments` has. */
-export function findUnownedStaples(garments: Garment[]): Garment[] {
+export function findUnownedStaples(garments: Garment[], today: string): Garment[] {
   const ownedKeys = new Set(garments.map((garment) => `${getGarmentType(garment)} ${garment.colors[0]}`));
-  return STAPLES.flatMap(([category, garmentType, colors]) =>
+  return STAPLES.flatMap(([garmentType, colors]) =>
     colors
       .filter((color) => !ownedKeys.has(`${garmentType} ${color}`))
-      .map((color) => createUnownedGarment(category, garmentType, [color])),
+      .map((color) => createUnownedGarment(garmentType, [color], today)),
   );
 }

@@ -1,4 +1,5 @@
 import type { Category, GarmentType } from '../../items/vocabulary.ts';
+import { countDaysBetween } from '../calendarDates.ts';
 import type { StylistItem } from '../stylist.ts';
 
 /** An outfit has at most one garment per slot, and a dress takes the place of the top and the bottom. */
@@ -17,7 +18,12 @@ export type GarmentTraits = {
   maxTemperature: number;
 };
 
-export type Garment = StylistItem & GarmentTraits & { slot: Slot };
+export type Garment = StylistItem &
+  GarmentTraits & {
+    slot: Slot;
+    /** The days since `lastWorn`. A garment that was never worn has the highest count. */
+    unwornDayCount: number;
+  };
 
 /** A trait that is left out has the default from `createGarment`. */
 const TRAITS_BY_TYPE: Record<GarmentType, Partial<GarmentTraits>> = {
@@ -128,7 +134,7 @@ function getSlot(item: StylistItem): Slot {
   return item.garmentType === 'bodysuit' ? 'top' : item.category;
 }
 
-export function createGarment(item: StylistItem): Garment {
+export function createGarment(item: StylistItem, today: string): Garment {
   // This runs for every item on every message, and one object literal is far faster than spreading.
   const { id, name, category, garmentType, colors, seasons, occasions, wearCount, lastWorn } = item;
   const garment: Garment = {
@@ -142,6 +148,7 @@ export function createGarment(item: StylistItem): Garment {
     wearCount,
     lastWorn,
     slot: getSlot(item),
+    unwornDayCount: lastWorn === null ? Number.MAX_SAFE_INTEGER : countDaysBetween(lastWorn, today),
     warmth: 0,
     formality: 2,
     rainRating: 0,

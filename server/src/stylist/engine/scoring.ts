@@ -34,12 +34,6 @@ const MILD_DAY_WARMTH = 6;
 const BARE_LEGS_MIN_TEMPERATURE = 10;
 const LONG_SLEEVE_MIN_WARMTH = 1.5;
 const THIN_TOP_COLD_TEMPERATURE = 12;
-const DAY_MS = 86_400_000;
-
-/** Both arguments are calendar dates, which `Date.parse` reads as midnight UTC. */
-export function countDaysBetween(earlierDate: string, laterDate: string): number {
-  return (Date.parse(laterDate) - Date.parse(earlierDate)) / DAY_MS;
-}
 
 function getTargetFormality({ dressCode, formalityOffset }: OutfitCriteria): number {
   return (dressCode?.formality ?? EVERYDAY_FORMALITY) + formalityOffset;
@@ -85,12 +79,11 @@ function scoreOccasion(garment: Garment, criteria: OutfitCriteria): number {
   );
 }
 
-function scoreRotation({ lastWorn }: Garment, today: string): number {
+function scoreRotation({ lastWorn, unwornDayCount }: Garment): number {
   if (lastWorn === null) return 0.4;
-  const dayCount = countDaysBetween(lastWorn, today);
-  if (dayCount <= 1) return -2;
-  if (dayCount <= 3) return -1;
-  return dayCount <= 7 ? -0.4 : Math.min(0.6, dayCount / 60);
+  if (unwornDayCount <= 1) return -2;
+  if (unwornDayCount <= 3) return -1;
+  return unwornDayCount <= 7 ? -0.4 : Math.min(0.6, unwornDayCount / 60);
 }
 
 /** A stable value from 0 to 1, so that equally good garments take turns even when no wear is logged. */
@@ -106,7 +99,7 @@ export function scoreGarment(garment: Garment, criteria: OutfitCriteria): number
   return (
     scoreSeason(garment, criteria.season) +
     scoreOccasion(garment, criteria) +
-    scoreRotation(garment, criteria.today) +
+    scoreRotation(garment) +
     (garment.warmth * (getTargetWarmth(criteria) - MILD_DAY_WARMTH)) / 10 +
     (isWet ? garment.rainRating * 1.5 : -Number(isRainOnly) * 2.5) +
     (isBareLegged && criteria.conditions.tempMax < BARE_LEGS_MIN_TEMPERATURE ? -1 : 0) +

@@ -1,7 +1,6 @@
 import type { Conversation } from '../conversation/conversation.ts';
 import { isColorful } from '../conversation/planOutfit.ts';
 import type { Garment } from '../engine/garment.ts';
-import { countDaysBetween } from '../engine/scoring.ts';
 import type { IntentOf } from '../intent/intent.ts';
 import type { StylistReply } from '../stylist.ts';
 import { createTextReply } from '../wording/outfitPhrases.ts';
@@ -44,26 +43,24 @@ function describePalette(garments: Garment[]): string | undefined {
   return `${isMostlyNeutral ? 'you stick to neutrals' : 'you mix in plenty of color'}, led by ${colors}`;
 }
 
-function describeWear(garments: Garment[], today: string): string[] {
+function describeWear(garments: Garment[]): string[] {
   const [favorite] = findMostWornGarments(garments);
   if (favorite === undefined) return ['log what you wear, and I can show your habits too'];
-  const recentCount = garments.filter(
-    ({ lastWorn }) => lastWorn !== null && countDaysBetween(lastWorn, today) <= RECENT_DAY_COUNT,
-  ).length;
-  const forgottenCount = findForgottenGarments(garments, today).length;
+  const recentCount = garments.filter(({ unwornDayCount }) => unwornDayCount <= RECENT_DAY_COUNT).length;
+  const forgottenCount = findForgottenGarments(garments).length;
   return [
     `you wear ${formatGarment(favorite)} the most (${formatCount(favorite.wearCount, 'wear')})`,
     `you wore ${formatShare(recentCount, garments)} of it in the last ${RECENT_DAY_COUNT} days, with ${formatCount(forgottenCount, 'piece')} forgotten`,
   ];
 }
 
-export function answerTrends({ garments, today }: Conversation): StylistReply {
+export function answerTrends({ garments }: Conversation): StylistReply {
   const [occasionCount] = countValues(garments.flatMap(({ occasions }) => occasions));
   const lines = [
     describePalette(garments),
     `you own more ${describeCategories(garments, 2)} than anything else`,
     occasionCount && `${formatShare(occasionCount[1], garments)} of it is tagged “${occasionCount[0]}”`,
-    ...describeWear(garments, today),
+    ...describeWear(garments),
   ].filter((line) => line !== undefined);
   return createTextReply(
     formatBullets(

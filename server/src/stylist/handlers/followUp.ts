@@ -1,9 +1,5 @@
-import {
-  createRepetitionOffsets,
-  getCurrentOutfit,
-  type Conversation,
-} from '../conversation/conversation.ts';
-import { refineRequest } from '../conversation/outfitRequest.ts';
+import { createRepetitionOffsets, type Conversation } from '../conversation/conversation.ts';
+import { DEFAULT_REQUEST, refineRequest, type OutfitRequest } from '../conversation/outfitRequest.ts';
 import { isColorful, planOutfit, type PlannedOutfit } from '../conversation/planOutfit.ts';
 import { getMeanFormality, isLayer, sumWarmth, type Garment } from '../engine/garment.ts';
 import type { Adjustment, IntentOf, OutfitDetails } from '../intent/intent.ts';
@@ -102,11 +98,7 @@ function presentChange(
   const added = plan.outfit.filter((garment) => !previousOutfit.includes(garment));
   const reason =
     added.length > 0 &&
-    pickFreshReason(
-      conversation,
-      describeRotation(added, conversation.today),
-      describeColors(plan.outfit, added[0]),
-    );
+    pickFreshReason(conversation, describeRotation(added), describeColors(plan.outfit, added[0]));
   const text = joinSentences(
     preface,
     describeChange(previousOutfit, plan.outfit),
@@ -116,7 +108,7 @@ function presentChange(
   return createOutfitReply(text, plan.outfit);
 }
 
-function hasNewCircumstances({ day, event, weather }: OutfitDetails, { request }: Conversation): boolean {
+function hasNewCircumstances({ day, event, weather }: OutfitDetails, request: OutfitRequest): boolean {
   return (
     (day !== undefined && day.offset >= 0 && day.offset !== request.day.offset) ||
     (event !== undefined && event !== request.event) ||
@@ -128,16 +120,14 @@ export function answerFollowUp({ details }: IntentOf<'followUp'>, conversation: 
   const unmatchedText = describeUnmatchedReference(details, conversation);
   if (unmatchedText !== undefined) return createTextReply(unmatchedText);
 
-  const previousOutfit = getCurrentOutfit(conversation);
-  const request = refineRequest(conversation.request, details, previousOutfit);
+  const previousRequest = conversation.getRequest();
+  const previousOutfit = conversation.getCurrentOutfit();
+  const request = refineRequest(previousRequest, details, previousOutfit);
   const shownOutfits = conversation.outfits.length > 0 ? conversation.outfits : [previousOutfit];
   const createKeepOffsets = (score: number) => new Map(previousOutfit.map(({ id }) => [id, score]));
 
-  if (hasNewCircumstances(details, conversation) || previousOutfit.length === 0) {
-    const scoreOffsets = createRepetitionOffsets(
-      shownOutfits,
-      request.day === conversation.request.day ? 0 : 2,
-    );
+  if (hasNewCircumstances(details, previousRequest) || previousOutfit.length === 0) {
+    const scoreOffsets = createRepetitionOffsets(shownOutfits, request.day === previousRequest.day ? 0 : 2);
     return presentOutfit(planOutfit(request, conversation, { scoreOffsets }), conversation);
   }
 
@@ -189,24 +179,24 @@ export function answerEarlierOutfit(
 ): StylistReply {
   const { outfits } = conversation;
   const earlierOutfit = outfits.length > 1 ? outfits.at(position === 'first' ? 0 : -2) : undefined;
-  const outfit = earlierOutfit ?? getCurrentOutfit({ ...conversation, outfits: [] });
+  const outfit = earlierOutfit ?? planOutfit(DEFAULT_REQUEST, conversation).outfit;
   if (outfit.length === 0) return createTextReply('I haven’t suggested an outfit yet today.');
   return createOutfitReply(`Here it is again: ${describeBase(outfit)}.`, outfit);
 }
 
 export function answerExplanation(conversation: Conversation): StylistReply {
-  const outfit = getCurrentOutfit(conversation);
-  if (outfit.length === 0) return presentOutfit(planOutfit(conversation.request, conversation), conversation);
+  const outfit = conversation.getCurrentOutfit();
+  const plan = planOutfit(conversation.getRequest(), conversation);
+  if (outfit.length === 0) return presentOutfit(plan, conversation);
 
-  const plan = { ...planOutfit(conversation.request, conversation), outfit };
   const layers = outfit.filter(isLayer);
   const weatherReason = layers.length > 0 ? `I included ${formatGarments(layers)}` : 'I kept it to one layer';
   return createTextReply(
     joinSentences(
       `${introduceOutlook(plan.outlook, conversation.units)} ${weatherReason}.`,
-      describeDressCode(plan),
+      describeDressCode({ ...plan, outfit }),
       describeColors(outfit),
-      describeRotation(outfit, conversation.today),
+      describeRotation(outfit),
       'I also favor pieces that you haven’t worn in the last few days.',
     ),
   );

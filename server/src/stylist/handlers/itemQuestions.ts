@@ -62,7 +62,7 @@ function presentPairing(plan: PlannedOutfit, conversation: Conversation, preface
     preface === undefined && describeColors([subject, ...(partners ?? [])], subject),
     describeUnseasonable(plan, conversation) ??
       describeDressCode(plan) ??
-      pickFreshReason(conversation, describeRotation(outfit, conversation.today)),
+      pickFreshReason(conversation, describeRotation(outfit)),
     describeShortfall(plan, conversation),
   );
   return createOutfitReply(text, outfit);

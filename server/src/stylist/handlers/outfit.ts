@@ -53,7 +53,7 @@ export function presentOutfit(plan: PlannedOutfit, wardrobe: Wardrobe, preface?:
   }
   const reason =
     describeDressCode(plan) ??
-    pickFreshReason(wardrobe, describeRotation(plan.outfit, wardrobe.today), describeColors(plan.outfit));
+    pickFreshReason(wardrobe, describeRotation(plan.outfit), describeColors(plan.outfit));
   return createOutfitReply(
     joinSentences(preface, introduceOutfit(plan, wardrobe), reason, shortfall),
     plan.outfit,

@@ -1,4 +1,4 @@
-import { getCategory, type GarmentType } from '../../items/vocabulary.ts';
+import type { GarmentType } from '../../items/vocabulary.ts';
 import type { Conversation } from '../conversation/conversation.ts';
 import { getOutlook } from '../conversation/outlook.ts';
 import {
@@ -34,15 +34,11 @@ function describeGain({ garment, outfitCount }: ClosetGap): string {
     : `would go with ${formatCount(outfitCount, 'outfit')} you already have`;
 }
 
-function createCandidate(garmentType: GarmentType, colors: Garment['colors']): Garment {
-  return createUnownedGarment(getCategory(garmentType), garmentType, colors);
-}
-
 /** Answers "Should I buy a green jacket?" and "Do I need more jeans?". */
 function evaluatePurchase(
   garmentType: GarmentType,
   { colors, matches }: ItemReference,
-  garments: Garment[],
+  { garments, today }: Conversation,
 ): string {
   const ownedColors = matches.map((garment) => garment.colors[0]);
   const colorChoices =
@@ -50,7 +46,7 @@ function evaluatePurchase(
       ? [colors]
       : NEUTRAL_COLORS.filter((color) => !ownedColors.includes(color)).map((color) => [color]);
   const [gap] = rankPurchases(
-    colorChoices.map((choice) => createCandidate(garmentType, choice)),
+    colorChoices.map((choice) => createUnownedGarment(garmentType, choice, today)),
     garments,
   );
   return joinSentences(
@@ -82,7 +78,7 @@ function findCandidates(
   conversation: Conversation,
 ): Garment[] {
   const { tempMax } = getOutlook(TODAY, weather ?? {}, conversation);
-  return findUnownedStaples(conversation.garments).filter(
+  return findUnownedStaples(conversation.garments, conversation.today).filter(
     (garment) =>
       (reference?.term ? reference.term.types.includes(getGarmentType(garment)) : isBaseGarment(garment)) &&
       (event === undefined || !isAgainstDressCode(garment, event)) &&
@@ -94,7 +90,7 @@ export function answerShopping(intent: IntentOf<'shopping'>, conversation: Conve
   const { reference, event } = intent;
   const [garmentType, otherType] = reference?.term?.types ?? [];
   if (reference !== undefined && garmentType !== undefined && otherType === undefined) {
-    return createTextReply(evaluatePurchase(garmentType, reference, conversation.garments));
+    return createTextReply(evaluatePurchase(garmentType, reference, conversation));
   }
 
   const garments = conversation.garments.filter(

@@ -3,7 +3,6 @@ import { DEFAULT_REQUEST } from '../conversation/outfitRequest.ts';
 import { getOutlook } from '../conversation/outlook.ts';
 import { planOutfit } from '../conversation/planOutfit.ts';
 import { isRightForTemperature, type Garment } from '../engine/garment.ts';
-import { countDaysBetween } from '../engine/scoring.ts';
 import { TODAY } from '../intent/circumstances.ts';
 import type { IntentOf } from '../intent/intent.ts';
 import { createReference } from '../intent/itemReferences.ts';
@@ -28,14 +27,10 @@ const NO_HISTORY_REPLY = createTextReply(
   'You haven’t logged wearing any of that yet. Tap Wear today on an outfit, or add days in the Calendar, and I can tell you.',
 );
 
-function getUnwornDayCount({ lastWorn }: Garment, today: string): number {
-  return lastWorn === null ? Number.MAX_SAFE_INTEGER : countDaysBetween(lastWorn, today);
-}
-
-export function findForgottenGarments(garments: Garment[], today: string): Garment[] {
+export function findForgottenGarments(garments: Garment[]): Garment[] {
   return garments
-    .filter((garment) => getUnwornDayCount(garment, today) >= FORGOTTEN_DAY_COUNT)
-    .sort((first, second) => getUnwornDayCount(second, today) - getUnwornDayCount(first, today));
+    .filter((garment) => garment.unwornDayCount >= FORGOTTEN_DAY_COUNT)
+    .sort((first, second) => second.unwornDayCount - first.unwornDayCount);
 }
 
 export function findMostWornGarments(garments: Garment[]): Garment[] {
@@ -46,7 +41,7 @@ export function findMostWornGarments(garments: Garment[]): Garment[] {
 
 export function answerLastWorn({ reference }: IntentOf<'lastWorn'>, { today }: Conversation): StylistReply {
   const garments = (reference?.matches ?? []).toSorted(
-    (first, second) => getUnwornDayCount(first, today) - getUnwornDayCount(second, today),
+    (first, second) => first.unwornDayCount - second.unwornDayCount,
   );
   const [garment] = garments;
   if (garment === undefined) {
@@ -73,17 +68,14 @@ export function answerLastWorn({ reference }: IntentOf<'lastWorn'>, { today }: C
   );
 }
 
-export function answerWornOnDay(
-  { day }: IntentOf<'wornOnDay'>,
-  { garments, today }: Conversation,
-): StylistReply {
+export function answerWornOnDay({ day }: IntentOf<'wornOnDay'>, { garments }: Conversation): StylistReply {
   // The context has only each item's last wear, which is reliable for today and yesterday.
   if (day === undefined || (day.offset !== 0 && day.offset !== -1)) {
     return createTextReply(
       'The Calendar tab shows what you wore on any day, and its search finds an occasion by your notes.',
     );
   }
-  const wornGarments = garments.filter((garment) => getUnwornDayCount(garment, today) === -day.offset);
+  const wornGarments = garments.filter((garment) => garment.unwornDayCount === -day.offset);
   return createTextReply(
     wornGarments.length > 0
       ? `You wore ${formatGarments(wornGarments, 5)} ${day.label}.`
@@ -107,10 +99,10 @@ export function answerNeglected(
   { reference }: IntentOf<'neglected'>,
   conversation: Conversation,
 ): StylistReply {
-  const { garments, today } = conversation;
+  const { garments } = conversation;
   if (garments.every(({ wearCount }) => wearCount === 0)) return NO_HISTORY_REPLY;
 
-  const forgottenGarments = findForgottenGarments(reference?.matches ?? garments, today);
+  const forgottenGarments = findForgottenGarments(reference?.matches ?? garments);
   if (forgottenGarments.length === 0) {
     return createTextReply(
       `Nothing is being neglected: you’ve worn all of it in the last ${FORGOTTEN_DAY_COUNT} days.`,
@@ -122,7 +114,7 @@ export function answerNeglected(
     .slice(0, MAX_LINE_COUNT)
     .map(
       (garment) =>
-        `${getNoun(garment)}: ${garment.lastWorn === null ? 'never worn' : formatDuration(getUnwornDayCount(garment, today))}`,
+        `${getNoun(garment)}: ${garment.lastWorn === null ? 'never worn' : formatDuration(garment.unwornDayCount)}`,
     );
   const list = formatBullets(heading, lines);
 

@@ -1,5 +1,6 @@
 import type { Color } from '../../items/vocabulary.ts';
 import { getGarmentType, type Garment } from '../engine/garment.ts';
+import { hasNameWord, listGarmentsOfTypes, type ClosetIndex } from './closetIndex.ts';
 import {
   COLORS_BY_WORD,
   FILLER_ADJECTIVES,
@@ -9,19 +10,12 @@ import {
   SIMILAR_COLORS,
   type GarmentTerm,
 } from './garmentWords.ts';
-import { splitIntoWords } from './normalizeText.ts';
 import { KEYWORD_VOCABULARY } from './vocabulary.ts';
 
 const MAX_NAME_WORD_COUNT = 16;
 /** Each reference is a pass over the closet, so a message that lists hundreds must not be read in full. */
 const MAX_REFERENCE_COUNT = 8;
 const POSSESSIVE_WORDS = ['my', 'the', 'these', 'those'];
-
-export type ClosetIndex = {
-  garments: Garment[];
-  garmentsByName: Map<string, Set<Garment>>;
-  garmentsByNameWord: Map<string, Set<Garment>>;
-};
 
 /** Words of a question that name clothes, such as "black pants", "heels" or "red". */
 export type ItemReference = {
@@ -36,26 +30,6 @@ export type ItemReference = {
 
 /** A reference, with the indexes of its first word and of the word after it. */
 export type LocatedReference = ItemReference & { startIndex: number; endIndex: number };
-
-function addToIndex(garmentsByKey: Map<string, Set<Garment>>, key: string, garment: Garment): void {
-  const garments = garmentsByKey.get(key);
-  if (garments === undefined) garmentsByKey.set(key, new Set([garment]));
-  else garments.add(garment);
-}
-
-export function createClosetIndex(garments: Garment[]): ClosetIndex {
-  const index: ClosetIndex = { garments, garmentsByName: new Map(), garmentsByNameWord: new Map() };
-  for (const garment of garments) {
-    const words = splitIntoWords(garment.name);
-    addToIndex(index.garmentsByName, words.join(' '), garment);
-    for (const word of words) addToIndex(index.garmentsByNameWord, word, garment);
-  }
-  return index;
-}
-
-function hasNameWord(garment: Garment, word: string, index: ClosetIndex): boolean {
-  return index.garmentsByNameWord.get(word)?.has(garment) ?? false;
-}
 
 function isSimilarColor(first: Color, second: Color): boolean {
   return first === second || SIMILAR_COLORS.some((pair) => pair.includes(first) && pair.includes(second));
@@ -81,10 +55,10 @@ function resolveDescription(modifiers: string[], headWords: string[], index: Clo
   const hasSimilarColor = (garment: Garment) =>
     colors.some((color) => garment.colors.some((other) => isSimilarColor(color, other)));
 
-  const looseMatches = index.garments.filter(
-    (garment) =>
-      (hasType(garment) || term?.relatedTypes.includes(getGarmentType(garment))) &&
-      (hasColors(garment) || isNamed(garment) || (term !== null && hasSimilarColor(garment))),
+  const garments =
+    term === null ? index.garments : listGarmentsOfTypes([...term.types, ...term.relatedTypes], index);
+  const looseMatches = garments.filter(
+    (garment) => hasColors(garment) || isNamed(garment) || (term !== null && hasSimilarColor(garment)),
   );
   const hasNameWords = (garment: Garment) => nameWords.every((word) => hasNameWord(garment, word, index));
   // Without a garment word or a color, only the name words identify anything.
@@ -124,18 +98,19 @@ function isModifier(word: string | undefined, index: ClosetIndex): word is strin
     COLORS_BY_WORD.has(word) ||
     MATERIAL_WORDS.has(word) ||
     FILLER_ADJECTIVES.has(word) ||
-    index.garmentsByNameWord.has(word)
+    index.nameWords.has(word)
   );
 }
 
 function findFullName(words: string[], endIndex: number, index: ClosetIndex): LocatedReference | null {
+  if (!index.nameWords.has(words[endIndex - 1] ?? '')) return null;
   for (
     let startIndex = Math.max(0, endIndex - MAX_NAME_WORD_COUNT);
     startIndex < endIndex - 1;
     startIndex++
   ) {
     const nameWords = words.slice(startIndex, endIndex);
-    const matches = [...(index.garmentsByName.get(nameWords.join(' ')) ?? [])];
+    const matches = index.garmentsByName.get(nameWords.join(' ')) ?? [];
     if (matches.length === 0 || isModifier(words[startIndex - 1], index)) continue;
     const { term, colors, looseMatches } = resolveDescription(
       nameWords.slice(0, -1),

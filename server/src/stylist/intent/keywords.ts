@@ -33,7 +33,7 @@ export function hasKeyword(text: string, { pattern }: Keywords): boolean {
 }
 
 export function replaceKeywords(text: string, { pattern }: Keywords, replacement: string): string {
-  return text.replace(pattern, replacement).replace(/ +/g, ' ').trim();
+  return text.replace(pattern, replacement).replace(/ {2,}/g, ' ').trim();
 }
 
 /** The value of the first row of `table` that has a phrase in `text`. */

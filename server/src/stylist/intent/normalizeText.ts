@@ -76,8 +76,10 @@ export function splitIntoWords(text: string): string[] {
     .replace(/[\p{Mark}'’]/gu, '');
   const words: string[] = [];
   for (const token of plainText.match(WORD_PATTERN) ?? []) {
+    const expansion = SHORTHAND.get(token);
     if (PUNCTUATION_PATTERN.test(token)) words.push(CLAUSE_BREAK);
-    else words.push(...(SHORTHAND.get(token)?.split(' ') ?? [token]));
+    else if (expansion === undefined) words.push(token);
+    else words.push(...expansion.split(' '));
   }
   while (words.at(-1) === CLAUSE_BREAK) words.pop();
   return words;

@@ -1,12 +1,8 @@
 import type { StylistContext } from '../stylist.ts';
+import type { ClosetIndex } from './closetIndex.ts';
 import type { Intent, OutfitDetails } from './intent.ts';
 import * as keywords from './intentKeywords.ts';
-import {
-  findItemReferences,
-  type ClosetIndex,
-  type ItemReference,
-  type LocatedReference,
-} from './itemReferences.ts';
+import { findItemReferences, type ItemReference, type LocatedReference } from './itemReferences.ts';
 import { findKeywordValue, hasKeyword, replaceKeywords } from './keywords.ts';
 import { splitSentenceIntoWords } from './normalizeText.ts';
 import { parseDetails } from './parseDetails.ts';
@@ -16,7 +12,7 @@ import { KEYWORD_VOCABULARY } from './vocabulary.ts';
 export type ParserContext = Pick<StylistContext, 'today' | 'units'> & {
   closetIndex: ClosetIndex;
   /** What "it" and "them" stand for: the clothes that the previous message was about. */
-  subject?: ItemReference;
+  getSubject: () => ItemReference | undefined;
 };
 
 function replaceIdioms(words: string[]): string[] {
@@ -110,8 +106,8 @@ function parseOutfitRequest(text: string, details: OutfitDetails): Intent | unde
 }
 
 export function parseIntent(question: string, context: ParserContext): Intent {
-  const { closetIndex, subject } = context;
-  const vocabularies = [KEYWORD_VOCABULARY, closetIndex.garmentsByNameWord];
+  const { closetIndex, getSubject } = context;
+  const vocabularies = [KEYWORD_VOCABULARY, closetIndex.nameWords];
   const words = replaceIdioms(
     splitSentenceIntoWords(question).map((word) => correctSpelling(word, vocabularies)),
   );
@@ -120,8 +116,9 @@ export function parseIntent(question: string, context: ParserContext): Intent {
 
   const details = parseDetails(text, words, references, context);
   const refersToSubject =
-    subject !== undefined && references.length === 0 && hasKeyword(text, keywords.PRONOUN);
-  if (refersToSubject && !hasKeyword(text, keywords.ALTERNATIVE)) details.included.push(subject);
+    references.length === 0 && hasKeyword(text, keywords.PRONOUN) && !hasKeyword(text, keywords.ALTERNATIVE);
+  const subject = refersToSubject ? getSubject() : undefined;
+  if (subject !== undefined) details.included.push(subject);
 
   if (hasKeyword(text, keywords.EXPLANATION)) {
     return { type: 'explanation' };

@@ -4,7 +4,7 @@ import { isBaseGarment } from '../engine/closetGaps.ts';
 import { getColorHarmony, HARMONY } from '../engine/colorHarmony.ts';
 import { isRightForTemperature, type Garment, type Slot } from '../engine/garment.ts';
 import { findMissingSlots } from '../engine/rankOutfits.ts';
-import { countDaysBetween, isAgainstDressCode } from '../engine/scoring.ts';
+import { isAgainstDressCode } from '../engine/scoring.ts';
 import type { ItemReference } from '../intent/itemReferences.ts';
 import type { StylistReply } from '../stylist.ts';
 import {
@@ -58,15 +58,13 @@ export function describeWeatherAdvice({ outfit, outlook }: PlannedOutfit, isBase
   return `I’d wear ${describeBase(outfit)}${layerAdvice}`;
 }
 
-export function describeRotation(outfit: Garment[], today: string): string | undefined {
+export function describeRotation(outfit: Garment[]): string | undefined {
   const [longestUnworn] = outfit
-    .flatMap((garment) =>
-      garment.lastWorn === null ? [] : { garment, dayCount: countDaysBetween(garment.lastWorn, today) },
-    )
-    .sort((first, second) => second.dayCount - first.dayCount);
+    .filter(({ lastWorn }) => lastWorn !== null)
+    .sort((first, second) => second.unwornDayCount - first.unwornDayCount);
   if (longestUnworn === undefined) return undefined;
-  if (longestUnworn.dayCount >= NOTABLE_UNWORN_DAY_COUNT) {
-    return `You haven’t worn ${formatGarment(longestUnworn.garment)} in ${formatDuration(longestUnworn.dayCount)}.`;
+  if (longestUnworn.unwornDayCount >= NOTABLE_UNWORN_DAY_COUNT) {
+    return `You haven’t worn ${formatGarment(longestUnworn)} in ${formatDuration(longestUnworn.unwornDayCount)}.`;
   }
   const neverWorn = outfit.find(({ wearCount }) => wearCount === 0);
   return neverWorn && `You haven’t worn ${formatGarment(neverWorn)} yet.`;

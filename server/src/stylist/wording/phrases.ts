@@ -1,6 +1,6 @@
 import type { Category, GarmentType } from '../../items/vocabulary.ts';
+import { countDaysBetween } from '../calendarDates.ts';
 import { getGarmentType, type Garment } from '../engine/garment.ts';
-import { countDaysBetween } from '../engine/scoring.ts';
 import { COLORS_BY_WORD, MATERIAL_WORDS } from '../intent/garmentWords.ts';
 import { isEnglishWord } from '../intent/spelling.ts';
 
