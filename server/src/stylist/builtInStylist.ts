@@ -1,29 +1,27 @@
 import { LIMITS } from '../limits.ts';
 import { createWardrobe, replayConversation, type Conversation } from './conversation/conversation.ts';
 import { DEFAULT_REQUEST } from './conversation/outfitRequest.ts';
-import { getOutlook } from './conversation/outlook.ts';
+import { getRequestOutlook } from './conversation/outlook.ts';
 import { createCriteria, planOutfit } from './conversation/planOutfit.ts';
 import { rankAdditions } from './engine/finishOutfit.ts';
 import { answerInventory, answerTrends } from './handlers/closetSummary.ts';
-import { answerEarlierOutfit, answerExplanation, answerFollowUp } from './handlers/followUp.ts';
+import { answerExplanation, answerWarmthCheck } from './handlers/explanation.ts';
+import { answerEarlierOutfit, answerFollowUp } from './handlers/followUp.ts';
 import { answerWeather, SMALL_TALK_TEXTS, UNSUPPORTED_TEXTS } from './handlers/general.ts';
-import {
-  answerChoice,
-  answerColorAdvice,
-  answerCompatibility,
-  answerPairing,
-  answerSuitability,
-} from './handlers/itemQuestions.ts';
 import { answerOutfit, EMPTY_CLOSET_REPLY, presentOutfit } from './handlers/outfit.ts';
+import { answerColorAdvice, answerCompatibility, answerPairing } from './handlers/pairing.ts';
 import { answerShopping } from './handlers/shopping.ts';
-import { answerLastWorn, answerMostWorn, answerNeglected, answerWornOnDay } from './handlers/wearHistory.ts';
+import { answerChoice, answerSuitability } from './handlers/verdict.ts';
+import { answerWearLookup } from './handlers/wearLookup.ts';
+import { answerLastWorn, answerMostWorn, answerNeglected } from './handlers/wearStatistics.ts';
 import { TOMORROW } from './intent/circumstances.ts';
 import type { Intent } from './intent/intent.ts';
 import { createReference } from './intent/itemReferences.ts';
 import { parseIntent } from './intent/parseIntent.ts';
 import type { Stylist, StylistContext, StylistQuestion, StylistReply } from './stylist.ts';
-import { createTextReply, describeNoMatch } from './wording/outfitPhrases.ts';
+import { describeNoMatch } from './wording/outfitPhrases.ts';
 import { formatGarments } from './wording/phrases.ts';
+import { createTextReply } from './wording/replies.ts';
 import { introduceOutlook } from './wording/weatherPhrases.ts';
 
 const MAX_ALTERNATIVE_COUNT = 12;
@@ -38,7 +36,7 @@ const INTENT_TYPES_WITHOUT_CLOSET: Intent['type'][] = [
   'unknown',
 ];
 
-function answerIntent(intent: Intent, conversation: Conversation): StylistReply {
+async function answerIntent(intent: Intent, conversation: Conversation): Promise<StylistReply> {
   if (conversation.garments.length === 0 && !INTENT_TYPES_WITHOUT_CLOSET.includes(intent.type)) {
     return EMPTY_CLOSET_REPLY;
   }
@@ -53,6 +51,8 @@ function answerIntent(intent: Intent, conversation: Conversation): StylistReply 
       return answerFollowUp(intent, conversation);
     case 'explanation':
       return answerExplanation(conversation);
+    case 'warmthCheck':
+      return answerWarmthCheck(conversation);
     case 'earlierOutfit':
       return answerEarlierOutfit(intent, conversation);
     case 'choice':
@@ -77,8 +77,8 @@ function answerIntent(intent: Intent, conversation: Conversation): StylistReply 
       return answerNeglected(intent, conversation);
     case 'lastWorn':
       return answerLastWorn(intent, conversation);
-    case 'wornOnDay':
-      return answerWornOnDay(intent, conversation);
+    case 'wearLookup':
+      return answerWearLookup(intent, conversation);
     case 'weather':
       return answerWeather(intent, conversation);
     case 'unsupported':
@@ -136,7 +136,7 @@ export function rankReplacements(itemId: string, keptItemIds: string[], context:
       (garment.slot !== 'accessory' || garment.garmentType === replaced.garmentType) &&
       !request.excludedIds.has(garment.id),
   );
-  const criteria = createCriteria(request, getOutlook(request.day, request.weather, context), conversation);
+  const criteria = createCriteria(request, getRequestOutlook(request, context), conversation);
   return rankAdditions(
     garments.filter(({ id }) => keptItemIds.includes(id)),
     candidates,

@@ -7,7 +7,7 @@ import { fetchForecast } from '../weather/forecast.ts';
 import type { WeatherLocation } from '../weather/weatherProvider.ts';
 import { getCalendarSeason } from './calendarSeason.ts';
 import type { StylistContext } from './stylist.ts';
-import { listStylistItems } from './stylistRepository.ts';
+import { listStylistItems, listWearLogs } from './stylistRepository.ts';
 
 export const CONTEXT_MESSAGE_COUNT = 20;
 
@@ -61,5 +61,6 @@ export async function loadStylistContext(
     units: user.units,
     today,
     season: getCalendarSeason(today, user),
+    listWearLogs: (range) => listWearLogs(pool, userId, range),
   };
 }

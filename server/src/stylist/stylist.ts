@@ -1,11 +1,14 @@
 import type { Season } from '../items/vocabulary.ts';
 import type { EntityRecord } from '../sync/recordSchemas.ts';
 import type { ForecastDay } from '../weather/schemas.ts';
+import type { DateRange } from './calendarDates.ts';
 
 export type StylistItem = Pick<
   EntityRecord<'item'>,
   'id' | 'name' | 'category' | 'garmentType' | 'colors' | 'seasons' | 'occasions'
 > & { wearCount: number; lastWorn: string | null };
+
+export type StylistWearLog = Pick<EntityRecord<'wearLog'>, 'date' | 'itemIds' | 'outfitName' | 'note'>;
 
 export type StylistReply = Pick<EntityRecord<'chatMessage'>, 'text' | 'outfitSuggestion'>;
 
@@ -33,6 +36,8 @@ export type StylistContext = {
   today: string;
   /** The calendar season in the user's hemisphere. */
   season: Season;
+  /** The user's wear logs in `range`, or all of them, newest first. Few questions need them. */
+  listWearLogs: (range?: DateRange) => Promise<StylistWearLog[]>;
 };
 
 export interface Stylist {

@@ -1,7 +1,8 @@
 import type { Database } from '../database/pool.ts';
 import { listRecords } from '../sync/recordRepository.ts';
 import type { EntityRecord } from '../sync/recordSchemas.ts';
-import type { StylistItem } from './stylist.ts';
+import type { DateRange } from './calendarDates.ts';
+import type { StylistItem, StylistWearLog } from './stylist.ts';
 
 type ListField = 'colors' | 'seasons' | 'occasions';
 type StylistItemRow = Omit<StylistItem, ListField> & Record<ListField, string>;
@@ -37,6 +38,21 @@ export async function listStylistItems(
     seasons: splitEnumList(row.seasons),
     occasions: splitEnumList(row.occasions),
   }));
+}
+
+/** Newest first. */
+export async function listWearLogs(
+  database: Database,
+  userId: string,
+  { from, to }: DateRange = { from: '-infinity', to: 'infinity' },
+): Promise<StylistWearLog[]> {
+  const { rows } = await database.query<StylistWearLog>(
+    `select date, to_json(item_ids) as "itemIds", outfit_name as "outfitName", note from wear_logs
+     where user_id = $1 and date between $2 and $3
+     order by date desc, created_at desc`,
+    [userId, from, to],
+  );
+  return rows;
 }
 
 /** The newest `count` messages, oldest first. With `until`, only those created at or before it. */

@@ -115,6 +115,35 @@ describe('the context of the stylist', () => {
     expect(getContext().items).toMatchObject([{ wearCount: 2, lastWorn: '2026-12-24' }]);
   });
 
+  it("lists the user's own wear logs of a date range, newest first", async () => {
+    const { user, getContext } = await createUserWithSpy();
+    const otherUser = await user.server.signIn();
+    await createWearLog(otherUser, { itemIds: [(await createItem(otherUser)).id], date: '2026-12-10' });
+    const itemIds = [(await createItem(user)).id];
+    for (const date of ['2026-11-30', '2026-12-01', '2026-12-31'])
+      await createWearLog(user, { itemIds, date });
+    await postChat(user);
+
+    const logs = await getContext().listWearLogs({ from: '2026-12-01', to: '2026-12-31' });
+
+    expect(logs).toMatchObject([
+      { date: '2026-12-31', itemIds },
+      { date: '2026-12-01', itemIds },
+    ]);
+  });
+
+  it('lists every wear log without a date range', async () => {
+    const { user, getContext } = await createUserWithSpy();
+    await createWearLog(user, {
+      itemIds: [(await createItem(user)).id],
+      date: '2019-05-04',
+      note: 'Wedding',
+    });
+    await postChat(user);
+
+    expect(await getContext().listWearLogs()).toMatchObject([{ note: 'Wedding' }]);
+  });
+
   it('has the last 20 messages', async () => {
     const { user, getContext } = await createUserWithSpy();
 

@@ -58,6 +58,16 @@ describe('a question about an item', () => {
     expect(reply.itemNames).not.toContain('Denim shorts');
   });
 
+  it('advises against white at a wedding', async () => {
+    expect((await startConversation()('Can I wear white to a wedding?')).text).toContain('avoid white');
+  });
+
+  it('warns that a coat is not made for rain', async () => {
+    const reply = await startConversation({ forecast: coldRain })('Is the camel coat ok today?');
+
+    expect(reply.text).toContain('won’t keep the rain off');
+  });
+
   it('chooses between two items by the weather', async () => {
     const reply = await startConversation({ forecast: coldRain })('Sneakers or boots?');
 
@@ -124,6 +134,12 @@ describe('a question about the closet', () => {
       '• Date night dress: never worn',
       '• Green skirt: four months',
     ]);
+  });
+
+  it('lists the items that are tagged for an occasion', async () => {
+    expect((await startConversation()('show me my gym clothes')).text).toBe(
+      'You have three pieces tagged “sport”: the running top, the black leggings, and the white sneakers.',
+    );
   });
 
   it('offers what it can do when it does not understand', async () => {

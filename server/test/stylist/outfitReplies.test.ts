@@ -84,6 +84,28 @@ describe('what to wear', () => {
     expect(reply.itemNames).toEqual(expect.arrayContaining(expectedNames));
   });
 
+  it('adds no outerwear or umbrella for working from home in the rain', async () => {
+    const reply = await startConversation({ forecast: coldRain })('working from home today');
+
+    expect(reply.text).not.toMatch(/jacket|coat|blazer|umbrella/);
+    expect(selectItems(...reply.itemNames).map(({ category }) => category)).not.toContain('outerwear');
+  });
+
+  it.each([
+    ['winter', 'a typical summer day'],
+    ['summer', 'a typical winter day'],
+  ] as const)('dresses for the season of a distant date when January is %s', async (season, expectedText) => {
+    expect((await startConversation({ season })('wedding on July 10')).text).toContain(expectedText);
+  });
+
+  it('says that it has no forecast for another place', async () => {
+    expect((await startConversation()('What should I wear in Lisbon?')).text).toContain('your local weather');
+  });
+
+  it('says how to get the next outfit when several are asked for', async () => {
+    expect((await startConversation()('give me 3 outfits for work')).text).toContain('“another one”');
+  });
+
   it('says when the closet has nothing for the occasion', async () => {
     const items = selectItems('White T-shirt', 'Blue jeans', 'White sneakers');
 
@@ -240,6 +262,46 @@ describe('a follow-up', () => {
 
     expect(reply.itemNames.slice(0, -1)).toEqual(suggestedNames.slice(0, -1));
     expect(reply.itemNames.at(-1)).not.toBe(suggestedNames.at(-1));
+  });
+
+  it('keeps the bag when a belt is added', async () => {
+    const extras = [createStylistItem('Tote', 'tote', 'brown'), createStylistItem('Belt', 'belt', 'brown')];
+    const ask = startConversation({ items: [...ITEMS, ...extras] });
+    await ask('outfit for work');
+
+    expect((await ask('add a belt')).itemNames).toEqual(expect.arrayContaining(['Tote', 'Belt']));
+  });
+
+  it('dresses down an item that is not in the last outfit', async () => {
+    const ask = startConversation();
+    await ask('gym');
+
+    expect((await ask('make the red dress more casual')).itemNames).toContain('Date night dress');
+  });
+
+  it('judges an item by the occasion of the last outfit', async () => {
+    const ask = startConversation();
+    await ask('job interview');
+
+    expect((await ask('can I wear sneakers?')).text).toContain('too casual for an interview');
+  });
+
+  it('picks a bag for the last outfit without changing the clothes', async () => {
+    const ask = startConversation({ items: [...ITEMS, createStylistItem('Backpack', 'backpack', 'navy')] });
+    const firstReply = await ask('job interview');
+
+    const reply = await ask('what bag goes with that?');
+
+    expect(reply.itemNames).toEqual([...firstReply.itemNames, 'Backpack']);
+  });
+
+  it.each([
+    ['about right', ITEMS],
+    ['on the light side', selectItems('White T-shirt', 'Green skirt', 'White sneakers')],
+  ])('says that the outfit is %s for the cold', async (expectedText, items) => {
+    const reply = await startConversation({ items, forecast: coldRain })('is that warm enough?');
+
+    expect(reply.text).toContain(`${expectedText} for 8°C`);
   });
 
   it('gives the reasons for "why?"', async () => {

@@ -1,5 +1,5 @@
 /**
- * Questions about the fixture closet on a Friday, each with its intent type and details.
+ * Questions about the fixture closet on Friday, January 15, 2027, each with its intent type and details.
  * `day` counts from today, `+` marks included items and `-` excluded ones.
  */
 export const QUESTIONS: Record<string, string> = {
@@ -30,6 +30,12 @@ export const QUESTIONS: Record<string, string> = {
   "my cousin's getting hitched next month": 'outfit, day 30, a wedding',
   'can you sort me out for tomorrow': 'outfit, day 1',
   'something comfy for a long flight': 'outfit, traveling, moreCasual',
+  'I have a wedding on June 12': 'outfit, day 148, a wedding',
+  'lazy day on the couch': 'outfit, a day at home',
+  "I'm not going out today": 'outfit, a day at home',
+  'dentist at 3 then picking up the kids': 'outfit, an easy day',
+  'what to wear in New York next week': 'outfit, day 7, other place',
+  'What do I wear in Winter?': 'outfit, winter',
   "we're going bowling": 'outfit, unknown plans',
   'what do you recommend for a quinceañera': 'outfit, unknown plans',
 
@@ -37,6 +43,8 @@ export const QUESTIONS: Record<string, string> = {
   'ideas for the breton top?': 'pairing, +Breton top',
   'white shirt + blue jeans, yes or no?': 'compatibility, +White shirt, +Blue jeans',
   'would the heels be weird for brunch': 'suitability, brunch, +Black heels',
+  'is it a good day for a skirt': 'suitability, +Green skirt',
+  'what jacket should I take': 'choice, +Navy blazer | Camel coat | Rain jacket',
   'boots or sneakers?': 'choice, +Black boots, +White sneakers',
   'What goes with my black pants?': 'pairing, +Black pants',
   'How do I style the rain jacket?': 'pairing, +Rain jacket',
@@ -78,7 +86,10 @@ export const QUESTIONS: Record<string, string> = {
   'my boots are soaked': 'followUp, -Black boots',
   "no skirt, I'm not going to a wedding": 'followUp, -Green skirt',
   'go back to the first one': 'earlierOutfit',
+  "too much, it's just pizza": 'followUp, moreCasual',
   'why?': 'explanation',
+  'is that warm enough?': 'warmthCheck',
+  'will I be cold': 'warmthCheck',
 
   'What should I buy?': 'shopping',
   "what's missing from my wardrobe": 'shopping',
@@ -105,11 +116,39 @@ export const QUESTIONS: Record<string, string> = {
   'When did I last wear the green skirt?': 'lastWorn, Green skirt',
   'how long since I wore my blazer': 'lastWorn, Navy blazer',
   'How many times have I worn the boots?': 'lastWorn, Black boots',
-  'What did I wear yesterday?': 'wornOnDay, day -1',
   'How many jeans do I have?': 'inventory, Blue jeans',
   "What's the weather tomorrow?": 'weather, day 1',
   'do I need an umbrella': 'weather',
 
+  'show me my work clothes': 'inventory, work',
+  'what are my summer clothes': 'inventory, summer',
+  'do I have enough work clothes': 'shopping, work',
+  'will it be warmer tomorrow?': 'weather, day 1',
+
+  'What did I wear yesterday?': 'wearLookup, 2027-01-14',
+  'what was I wearing the day before yesterday': 'wearLookup, 2027-01-13',
+  'what did i have on monday': 'wearLookup, 2027-01-11',
+  'what did I wear last Friday': 'wearLookup, 2027-01-08',
+  'what did I wear Monday last week': 'wearLookup, 2027-01-04',
+  'What did I wear on Dec. 24?': 'wearLookup, 2026-12-24',
+  'what did I wear on the 3rd of May 2025': 'wearLookup, 2025-05-03',
+  'what did I wear on Feb 29': 'wearLookup, 2024-02-29',
+  'what did I wear on the 20th': 'wearLookup, 2026-12-20',
+  'which outfit did i wear on 12/18': 'wearLookup, 2026-12-18',
+  'what did I wear on 18/12': 'wearLookup, 2026-12-18',
+  'what did I wear 2026-11-02': 'wearLookup, 2026-11-02',
+  "remind me what I wore on new year's eve": 'wearLookup, 2026-12-31',
+  'what did I wear to the Christmas party': 'wearLookup',
+  'what was I wearing three days ago': 'wearLookup, 2027-01-12',
+  'what did I wear 2 weeks ago': 'wearLookup, 2026-12-28 to 2027-01-03',
+  'show me what I wore last week': 'wearLookup, 2027-01-04 to 2027-01-10',
+  'what did I wear last weekend': 'wearLookup, 2027-01-09 to 2027-01-10',
+  'did I wear the jeans this week?': 'wearLookup, Blue jeans, 2027-01-11 to 2027-01-17',
+  'how many times did I wear my boots in December': 'wearLookup, Black boots, 2026-12-01 to 2026-12-31',
+  'what did I wear the most last month': 'mostWorn, 2026-12-01 to 2026-12-31',
+  "what haven't I worn this year": 'neglected, 2027-01-01 to 2027-12-31',
+
+  "what's in style this winter": 'unsupported, fashion',
   "What's my cost per wear?": 'unsupported, cost',
   'Help me pack for Rome': 'unsupported, packing',
   'How do I wash silk?': 'unsupported, care',

@@ -63,6 +63,7 @@ export function createContext(fields: Partial<StylistContext> = {}): StylistCont
     units: 'C',
     today: TODAY,
     season: 'winter',
+    listWearLogs: async () => [],
     ...fields,
   };
 }

@@ -1,17 +1,21 @@
 import { createGarment, type Garment } from '../engine/garment.ts';
 import { createClosetIndex, type ClosetIndex } from '../intent/closetIndex.ts';
-import type { Intent } from '../intent/intent.ts';
+import type { Intent, OutfitDetails } from '../intent/intent.ts';
 import type { ItemReference } from '../intent/itemReferences.ts';
 import { parseIntent } from '../intent/parseIntent.ts';
 import type { StylistContext } from '../stylist.ts';
 import {
   createRequest,
   DEFAULT_REQUEST,
+  hasCircumstances,
   narrowReference,
   refineRequest,
   type OutfitRequest,
 } from './outfitRequest.ts';
 import { planOutfit, type Wardrobe } from './planOutfit.ts';
+
+/** Naming an item changes as little else as possible, while an adjustment may change more. */
+export const KEEP_SCORE = { itemChange: 6, adjustment: 0.7 };
 
 /** The state after today's messages. Each getter parses only the earlier messages that it depends on. */
 export type Conversation = Wardrobe & {
@@ -22,6 +26,7 @@ export type Conversation = Wardrobe & {
   getCurrentOutfit: () => Garment[];
   getRequest: () => OutfitRequest;
   getSubject: () => ItemReference | undefined;
+  getLastIntent: () => Intent | undefined;
 };
 
 export function createWardrobe(context: StylistContext): Wardrobe {
@@ -33,6 +38,14 @@ function memoize<Value extends object>(computeValue: () => Value): () => Value {
   return () => (value ??= computeValue());
 }
 
+/** "Can I wear sneakers?" and "which shoes?" are about the current day and occasion, unless they name their own. */
+export function createVerdictRequest(details: OutfitDetails, conversation: Conversation): OutfitRequest {
+  const request = createRequest(details);
+  if (hasCircumstances(details)) return request;
+  const { day, event, weather } = conversation.getRequest();
+  return { ...request, day, event, weather };
+}
+
 /** The request after `intent`, for a reply that suggested `outfit`. */
 function getNextRequest(conversation: Conversation, intent: Intent, outfit: Garment[]): OutfitRequest {
   if (intent.type === 'followUp') {
@@ -42,7 +55,10 @@ function getNextRequest(conversation: Conversation, intent: Intent, outfit: Garm
     return { ...conversation.getRequest(), adjustments: [], included: [], excludedIds: new Set() };
   if (!('details' in intent)) return outfit.length > 0 ? DEFAULT_REQUEST : conversation.getRequest();
 
-  const request = createRequest(intent.details);
+  const isVerdict = intent.type === 'suitability' || intent.type === 'choice';
+  const request = isVerdict
+    ? createVerdictRequest(intent.details, conversation)
+    : createRequest(intent.details);
   if (intent.type === 'outfit') return request;
   // The reply settled which of several "black pants" the user meant, or advised against them.
   const included = request.included.map((reference) => narrowReference(reference, outfit));
@@ -51,6 +67,7 @@ function getNextRequest(conversation: Conversation, intent: Intent, outfit: Garm
 
 function getNextSubject(conversation: Conversation, intent: Intent): ItemReference | undefined {
   if (intent.type === 'followUp') return intent.details.included[0] ?? conversation.getSubject();
+  if (intent.type === 'choice') return undefined;
   if ('details' in intent) return intent.details.included[0];
   return 'reference' in intent ? intent.reference : undefined;
 }
@@ -63,6 +80,7 @@ function appendExchange(conversation: Conversation, question: string, outfit: Ga
     ...(outfit.length > 0 && { outfits: [...conversation.outfits, outfit], getCurrentOutfit: () => outfit }),
     getRequest: memoize(() => getNextRequest(conversation, getIntent(), outfit)),
     getSubject: () => getNextSubject(conversation, getIntent()),
+    getLastIntent: getIntent,
   };
 }
 
@@ -77,6 +95,7 @@ export function replayConversation(context: StylistContext): Conversation {
     getCurrentOutfit: memoize(() => planOutfit(DEFAULT_REQUEST, wardrobe).outfit),
     getRequest: () => DEFAULT_REQUEST,
     getSubject: () => undefined,
+    getLastIntent: () => undefined,
   };
 
   const messages = context.messages.filter(({ date }) => date === context.today);
@@ -86,6 +105,11 @@ export function replayConversation(context: StylistContext): Conversation {
     conversation = appendExchange(conversation, text, outfit);
   });
   return conversation;
+}
+
+/** Raises the garments of `outfit` by `score`, so that a reply changes few of them. */
+export function createKeepOffsets(outfit: Garment[], score: number): Map<string, number> {
+  return new Map(outfit.map(({ id }) => [id, score]));
 }
 
 /** Lowers the garments of earlier suggestions, the latest most, so that replies vary. */

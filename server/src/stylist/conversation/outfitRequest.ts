@@ -82,3 +82,7 @@ export function refineRequest(
 export function createRequest(details: OutfitDetails): OutfitRequest {
   return refineRequest(DEFAULT_REQUEST, details, []);
 }
+
+export function hasCircumstances({ day, event, weather }: OutfitDetails): boolean {
+  return day !== undefined || event !== undefined || weather !== undefined;
+}

@@ -1,18 +1,31 @@
 import type { Season } from '../../items/vocabulary.ts';
 import type { ForecastDay } from '../../weather/schemas.ts';
+import { shiftDate } from '../calendarDates.ts';
+import { getSeasonOnDate } from '../calendarSeason.ts';
 import type { Conditions } from '../engine/scoring.ts';
 import type { Day, StatedWeather } from '../intent/circumstances.ts';
 import type { StylistContext } from '../stylist.ts';
+import type { OutfitRequest } from './outfitRequest.ts';
 
 const WET_MIN_PRECIP_PROB = 50;
 const TYPICAL_DAILY_RANGE = 7;
+/** Further ahead than this, the season says more than the last day of the forecast. */
+const MAX_EXTRAPOLATED_DAY_COUNT = 14;
+/** A heated home, and still below the limit for shorts and sandals. */
+const INDOOR_MIN_TEMPERATURE = 17;
 const TYPICAL_HIGH_BY_SEASON: Record<Season, number> = { spring: 17, summer: 26, autumn: 14, winter: 6 };
 
 /** The conditions to dress for, and where they come from, so that a reply can say so. */
 export type Outlook = Conditions & { day: Day; season: Season } & (
     | { source: 'forecast'; precipProb: number }
     | {
-        source: 'statedTemperature' | 'statedWeather' | 'statedSeason' | 'lastForecastDay' | 'calendarSeason';
+        source:
+          | 'statedTemperature'
+          | 'statedWeather'
+          | 'typicalSeason'
+          | 'lastForecastDay'
+          | 'calendarSeason'
+          | 'indoors';
       }
   );
 
@@ -36,7 +49,16 @@ function createDryDay(tempMax: number): Conditions {
   return { tempMax, tempMin: tempMax - TYPICAL_DAILY_RANGE, precipitation: 'none' };
 }
 
-function getExpectedOutlook(day: Day, { forecast, season }: StylistContext): Outlook {
+function createTypicalOutlook(day: Day, season: Season): Outlook {
+  return { ...createDryDay(TYPICAL_HIGH_BY_SEASON[season]), day, season, source: 'typicalSeason' };
+}
+
+function getExpectedOutlook(day: Day, context: StylistContext): Outlook {
+  const { forecast, season, today } = context;
+  if (day.offset > MAX_EXTRAPOLATED_DAY_COUNT) {
+    return createTypicalOutlook(day, getSeasonOnDate(shiftDate(today, day.offset), context));
+  }
+
   const days = forecast === 'weather unknown' ? [] : forecast;
   const forecastDay = days[day.offset] ?? days.at(-1);
   if (forecastDay === undefined) {
@@ -54,9 +76,7 @@ function getExpectedOutlook(day: Day, { forecast, season }: StylistContext): Out
 export function getOutlook(day: Day, stated: StatedWeather, context: StylistContext): Outlook {
   const expected = getExpectedOutlook(day, context);
   if (stated.season !== undefined && stated.temperatureRange === undefined) {
-    const conditions = createDryDay(TYPICAL_HIGH_BY_SEASON[stated.season]);
-    const precipitation = stated.precipitation ?? 'none';
-    return { ...conditions, precipitation, day, season: stated.season, source: 'statedSeason' };
+    return { ...createTypicalOutlook(day, stated.season), precipitation: stated.precipitation ?? 'none' };
   }
 
   const [lowest, highest] = stated.temperatureRange ?? [
@@ -82,4 +102,11 @@ export function getOutlook(day: Day, stated: StatedWeather, context: StylistCont
     season: getSeasonForTemperature(tempMax, context.season),
     source: lowest === highest ? 'statedTemperature' : 'statedWeather',
   };
+}
+
+export function getRequestOutlook({ day, weather, event }: OutfitRequest, context: StylistContext): Outlook {
+  const outlook = getOutlook(day, weather, context);
+  if (!event?.isAtHome) return outlook;
+  const tempMax = Math.max(outlook.tempMax, INDOOR_MIN_TEMPERATURE);
+  return { ...createDryDay(tempMax), day, season: outlook.season, source: 'indoors' };
 }

@@ -1,12 +1,12 @@
 import { NEUTRAL_COLORS } from '../engine/colorHarmony.ts';
 import { finishOutfit } from '../engine/finishOutfit.ts';
-import { isRightForTemperature, isSameSlot, type Garment } from '../engine/garment.ts';
+import { isRightForTemperature, isSameSlot, type Garment, type Slot } from '../engine/garment.ts';
 import { rankOutfits, type Requirements } from '../engine/rankOutfits.ts';
 import { isSpecialPurpose, scoreGarment, type DressCode, type OutfitCriteria } from '../engine/scoring.ts';
 import type { Adjustment } from '../intent/intent.ts';
 import type { StylistContext } from '../stylist.ts';
 import type { OutfitRequest } from './outfitRequest.ts';
-import { getOutlook, type Outlook } from './outlook.ts';
+import { getOutlook, getRequestOutlook, type Outlook } from './outlook.ts';
 
 const WARMTH_STEP = 2;
 const FORMALITY_STEP = 1;
@@ -14,6 +14,7 @@ const COLOR_PREFERENCE_SCORE = 2.5;
 const NAMED_COLOR_SCORE = 10;
 /** How far inside a garment's temperature limit the day that it is styled for lies, in °C. */
 const COMFORT_MARGIN = 4;
+const OUTDOOR_SLOTS: Slot[] = ['outerwear', 'bag', 'accessory'];
 
 export type Wardrobe = StylistContext & { garments: Garment[] };
 
@@ -120,7 +121,7 @@ export function planOutfit(
   wardrobe: Wardrobe,
   options: PlanOptions = {},
 ): PlannedOutfit {
-  const outlook = getOutlook(request.day, request.weather, wardrobe);
+  const outlook = getRequestOutlook(request, wardrobe);
   const dayCriteria = createCriteria(request, outlook, wardrobe, options.scoreOffsets);
   const requirements = createRequirements(request, dayCriteria);
   const requiredGarments = new Set(requirements.flat());
@@ -138,7 +139,10 @@ export function planOutfit(
           options.scoreOffsets,
         );
 
-  const garments = wardrobe.garments.filter(({ id }) => !request.excludedIds.has(id));
+  const garments = wardrobe.garments.filter(
+    ({ id, slot }) =>
+      !request.excludedIds.has(id) && !(request.event?.isAtHome && OUTDOOR_SLOTS.includes(slot)),
+  );
   const bestOutfit =
     rankOutfits(garments, criteria, requirements).find(options.isAcceptable ?? (() => true)) ?? [];
   const outfit = finishOutfit(bestOutfit, garments, criteria);

@@ -41,11 +41,14 @@ function getUsefulExtraTypes({ conditions, dressCode, warmthOffset }: OutfitCrit
 
 /** Adds one accessory or bag when the weather or the occasion calls for it and it does not clash. */
 export function finishOutfit(outfit: Garment[], garments: Garment[], criteria: OutfitCriteria): Garment[] {
-  if (outfit.length === 0 || outfit.some(({ slot }) => slot === 'bag' || slot === 'accessory')) return outfit;
+  if (outfit.length === 0) return outfit;
 
   const usefulTypes = getUsefulExtraTypes(criteria);
   const candidates = garments.filter(
-    ({ garmentType }) => garmentType !== null && usefulTypes.includes(garmentType),
+    ({ garmentType, slot }) =>
+      garmentType !== null &&
+      usefulTypes.includes(garmentType) &&
+      !outfit.some((garment) => garment.slot === slot),
   );
   const [extra] = rankAdditions(outfit, candidates, criteria);
   return extra !== undefined && scoreCombination([...outfit, extra]) > 0 ? [...outfit, extra] : outfit;

@@ -40,7 +40,7 @@ function getTargetFormality({ dressCode, formalityOffset }: OutfitCriteria): num
 }
 
 /** The summed warmth that is comfortable: about 3 at 25 °C, 6 at 15 °C and 9.5 at 5 °C. */
-function getTargetWarmth({ conditions, dressCode, warmthOffset }: OutfitCriteria): number {
+export function getTargetWarmth({ conditions, dressCode, warmthOffset }: OutfitCriteria): number {
   const daytimeTemperature = conditions.tempMax * 0.8 + conditions.tempMin * 0.2;
   const exerciseOffset = dressCode?.occasion === 'sport' ? -2 : 0;
   return Math.max(1.5, 11 - daytimeTemperature / 3 + exerciseOffset) + warmthOffset;

@@ -3,7 +3,6 @@ import { isColorful } from '../conversation/planOutfit.ts';
 import type { Garment } from '../engine/garment.ts';
 import type { IntentOf } from '../intent/intent.ts';
 import type { StylistReply } from '../stylist.ts';
-import { createTextReply } from '../wording/outfitPhrases.ts';
 import {
   CATEGORY_NOUNS,
   formatBullets,
@@ -12,7 +11,8 @@ import {
   formatGarments,
   formatList,
 } from '../wording/phrases.ts';
-import { findForgottenGarments, findMostWornGarments } from './wearHistory.ts';
+import { createTextReply } from '../wording/replies.ts';
+import { findForgottenGarments, findMostWornGarments } from './wearStatistics.ts';
 
 const RECENT_DAY_COUNT = 30;
 const MAX_LISTED_ITEM_COUNT = 6;
@@ -71,12 +71,28 @@ export function answerTrends({ garments }: Conversation): StylistReply {
 }
 
 export function answerInventory(
-  { reference }: IntentOf<'inventory'>,
+  { reference, event, weather }: IntentOf<'inventory'>,
   { garments }: Conversation,
 ): StylistReply {
-  return createTextReply(
-    reference === undefined
-      ? `This closet has ${formatCount(garments.length, 'piece')}: ${describeCategories(garments)}.`
-      : `You have ${formatCount(reference.matches.length, 'piece')} like that: ${formatGarments(reference.matches, MAX_LISTED_ITEM_COUNT)}.`,
+  const [occasion, season] = [event?.occasion, weather?.season];
+  const tags = [season, occasion].filter((tag) => tag !== undefined);
+  if (reference === undefined && tags.length === 0) {
+    return createTextReply(
+      `This closet has ${formatCount(garments.length, 'piece')}: ${describeCategories(garments)}.`,
+    );
+  }
+
+  const matches = (reference?.matches ?? garments).filter(
+    ({ seasons, occasions }) =>
+      (season === undefined || seasons.includes(season)) &&
+      (occasion === undefined || occasions.includes(occasion)),
   );
+  const description = [
+    reference !== undefined && 'like that',
+    tags.length > 0 && `tagged ${formatList(tags.map((tag) => `“${tag}”`))}`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+  const list = matches.length > 0 ? `: ${formatGarments(matches, MAX_LISTED_ITEM_COUNT)}` : ' in this closet';
+  return createTextReply(`You have ${formatCount(matches.length, 'piece')} ${description}${list}.`);
 }

@@ -1,26 +1,26 @@
-import { createRepetitionOffsets, type Conversation } from '../conversation/conversation.ts';
+import {
+  createKeepOffsets,
+  createRepetitionOffsets,
+  KEEP_SCORE,
+  type Conversation,
+} from '../conversation/conversation.ts';
 import { DEFAULT_REQUEST, refineRequest, type OutfitRequest } from '../conversation/outfitRequest.ts';
 import { isColorful, planOutfit, type PlannedOutfit } from '../conversation/planOutfit.ts';
 import { getMeanFormality, isLayer, sumWarmth, type Garment } from '../engine/garment.ts';
 import type { Adjustment, IntentOf, OutfitDetails } from '../intent/intent.ts';
 import type { StylistReply } from '../stylist.ts';
 import {
-  createOutfitReply,
-  createTextReply,
   describeBase,
   describeColors,
-  describeDressCode,
   describeRotation,
   describeShortfall,
   pickFreshReason,
 } from '../wording/outfitPhrases.ts';
 import { formatGarments, formatList, joinSentences } from '../wording/phrases.ts';
-import { introduceOutlook } from '../wording/weatherPhrases.ts';
+import { createOutfitReply, createTextReply } from '../wording/replies.ts';
 import { describeUnmatchedReference, presentOutfit } from './outfit.ts';
 
 const ALTERNATIVE_PENALTY = 4;
-/** Naming an item changes as little else as possible, while an adjustment may change more. */
-const KEEP_SCORE = { itemChange: 6, adjustment: 0.7 };
 const MAX_NAMED_CHANGE_COUNT = 2;
 
 type AdjustmentRule = {
@@ -73,17 +73,20 @@ function isSameOutfit(first: Garment[], second: Garment[]): boolean {
   );
 }
 
-function describeChange(previousOutfit: Garment[], outfit: Garment[]): string {
+function describeChange(previousOutfit: Garment[], { outfit, requestedGarments }: PlannedOutfit): string {
   const removed = previousOutfit.filter((garment) => !outfit.includes(garment));
   const added = outfit.filter((garment) => !previousOutfit.includes(garment));
   if (Math.max(removed.length, added.length) > MAX_NAMED_CHANGE_COUNT) {
     const layers = added.filter(isLayer);
     return `Try ${describeBase(outfit)}${layers.length > 0 ? `, under ${formatGarments(layers)}` : ''}.`;
   }
-  if (removed.length === 0)
-    return added.length === 0 ? 'This outfit already does that.' : `I added ${formatGarments(added)}.`;
-  if (added.length === 0) return `I left out ${formatGarments(removed)}.`;
-  return `I swapped ${formatGarments(removed)} for ${formatGarments(added)}.`;
+  if (added.length > 0 && removed.length > 0)
+    return `I swapped ${formatGarments(removed)} for ${formatGarments(added)}.`;
+  if (added.length > 0) return `I added ${formatGarments(added)}.`;
+  if (removed.length > 0) return `I left out ${formatGarments(removed)}.`;
+  return requestedGarments.length > 0
+    ? `This outfit already has ${formatGarments(requestedGarments)}.`
+    : 'This outfit already does that.';
 }
 
 function presentChange(
@@ -101,7 +104,7 @@ function presentChange(
     pickFreshReason(conversation, describeRotation(added), describeColors(plan.outfit, added[0]));
   const text = joinSentences(
     preface,
-    describeChange(previousOutfit, plan.outfit),
+    describeChange(previousOutfit, plan),
     reason,
     describeShortfall(plan, conversation),
   );
@@ -124,7 +127,6 @@ export function answerFollowUp({ details }: IntentOf<'followUp'>, conversation: 
   const previousOutfit = conversation.getCurrentOutfit();
   const request = refineRequest(previousRequest, details, previousOutfit);
   const shownOutfits = conversation.outfits.length > 0 ? conversation.outfits : [previousOutfit];
-  const createKeepOffsets = (score: number) => new Map(previousOutfit.map(({ id }) => [id, score]));
 
   if (hasNewCircumstances(details, previousRequest) || previousOutfit.length === 0) {
     const scoreOffsets = createRepetitionOffsets(shownOutfits, request.day === previousRequest.day ? 0 : 2);
@@ -132,9 +134,15 @@ export function answerFollowUp({ details }: IntentOf<'followUp'>, conversation: 
   }
 
   const rules = details.adjustments.map((adjustment) => ADJUSTMENT_RULES[adjustment]);
+  // "Make the black dress more casual" is not measured against an outfit that lacks the dress.
+  const namesNewGarment = details.included.some(
+    ({ matches }) => !matches.some((garment) => previousOutfit.includes(garment)),
+  );
+  if (rules.length > 0 && namesNewGarment)
+    return presentOutfit(planOutfit(request, conversation), conversation);
   if (rules.length > 0) {
     const plan = planOutfit(request, conversation, {
-      scoreOffsets: createKeepOffsets(KEEP_SCORE.adjustment),
+      scoreOffsets: createKeepOffsets(previousOutfit, KEEP_SCORE.adjustment),
       isAcceptable: (outfit) =>
         rules.every(
           ({ measure, minIncrease }) =>
@@ -157,7 +165,7 @@ export function answerFollowUp({ details }: IntentOf<'followUp'>, conversation: 
 
   if (!details.replacesRest && (details.included.length > 0 || details.excluded.length > 0)) {
     const plan = planOutfit(request, conversation, {
-      scoreOffsets: createKeepOffsets(KEEP_SCORE.itemChange),
+      scoreOffsets: createKeepOffsets(previousOutfit, KEEP_SCORE.itemChange),
     });
     return presentChange(plan, previousOutfit, conversation);
   }
@@ -182,22 +190,4 @@ export function answerEarlierOutfit(
   const outfit = earlierOutfit ?? planOutfit(DEFAULT_REQUEST, conversation).outfit;
   if (outfit.length === 0) return createTextReply('I haven’t suggested an outfit yet today.');
   return createOutfitReply(`Here it is again: ${describeBase(outfit)}.`, outfit);
-}
-
-export function answerExplanation(conversation: Conversation): StylistReply {
-  const outfit = conversation.getCurrentOutfit();
-  const plan = planOutfit(conversation.getRequest(), conversation);
-  if (outfit.length === 0) return presentOutfit(plan, conversation);
-
-  const layers = outfit.filter(isLayer);
-  const weatherReason = layers.length > 0 ? `I included ${formatGarments(layers)}` : 'I kept it to one layer';
-  return createTextReply(
-    joinSentences(
-      `${introduceOutlook(plan.outlook, conversation.units)} ${weatherReason}.`,
-      describeDressCode({ ...plan, outfit }),
-      describeColors(outfit),
-      describeRotation(outfit),
-      'I also favor pieces that you haven’t worn in the last few days.',
-    ),
-  );
 }

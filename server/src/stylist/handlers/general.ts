@@ -3,8 +3,8 @@ import { getOutlook } from '../conversation/outlook.ts';
 import { TODAY } from '../intent/circumstances.ts';
 import type { IntentOf, Topic } from '../intent/intent.ts';
 import type { StylistReply } from '../stylist.ts';
-import { createTextReply } from '../wording/outfitPhrases.ts';
 import { formatBullets, joinSentences } from '../wording/phrases.ts';
+import { createTextReply } from '../wording/replies.ts';
 import { formatTemperature } from '../wording/weatherPhrases.ts';
 
 const ABILITIES = [
@@ -12,7 +12,7 @@ const ABILITIES = [
   'what goes with one of your pieces',
   'what to buy next',
   'your trends, and what you’re neglecting',
-  'when you last wore something',
+  'what you wore on a day, and when you last wore something',
 ];
 
 export const SMALL_TALK_TEXTS = {
@@ -32,6 +32,7 @@ export const UNSUPPORTED_TEXTS: Record<Topic, string> = {
   packing:
     'I plan one outfit at a time, so I can’t write a full list. Tell me a day’s plans and weather, like “sightseeing on a hot day,” and I’ll start there.',
   care: 'That’s outside what I know. I can help with what to wear, what goes together and what to buy.',
+  fashion: 'I don’t follow fashion, but I know your closet. Ask for your own trends, or what to buy next.',
   someoneElse: 'I only know the clothes in your closet, so I can only dress you.',
   editing:
     'I can’t change your closet from here. Add pieces in the Closet tab, and open one to edit, archive or delete it.',

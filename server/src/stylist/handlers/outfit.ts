@@ -4,8 +4,6 @@ import { planOutfit, type PlannedOutfit, type Wardrobe } from '../conversation/p
 import type { IntentOf, OutfitDetails } from '../intent/intent.ts';
 import type { StylistReply } from '../stylist.ts';
 import {
-  createOutfitReply,
-  createTextReply,
   describeBase,
   describeColors,
   describeDressCode,
@@ -17,11 +15,10 @@ import {
   pickFreshReason,
 } from '../wording/outfitPhrases.ts';
 import { formatGarments, joinSentences } from '../wording/phrases.ts';
+import { createOutfitReply, createTextReply } from '../wording/replies.ts';
 import { introduceOutlook } from '../wording/weatherPhrases.ts';
 
 const REPETITION_PENALTY = 1;
-const UNKNOWN_PLANS_TEXT =
-  'I don’t know the dress code for that, so tell me if it should be dressier or more casual.';
 
 export const EMPTY_CLOSET_REPLY = createTextReply(
   'This closet is empty so far. Add a top, a bottom and a pair of shoes in the Closet tab, and I’ll start putting outfits together.',
@@ -68,9 +65,24 @@ export function describeUnmatchedReference(
   return reference && describeNoMatch(reference, wardrobe);
 }
 
+function describeCaveat({
+  hasUnknownPlans,
+  hasPlaceName,
+  asksForSeveral,
+  weather,
+}: OutfitDetails): string | undefined {
+  if (hasPlaceName && weather === undefined) {
+    return 'I only know your local weather, so tell me if it’s different there.';
+  }
+  if (hasUnknownPlans) {
+    return 'I don’t know the dress code for that, so tell me if it should be dressier or more casual.';
+  }
+  return asksForSeveral ? 'Here’s the first. Say “another one” for the next.' : undefined;
+}
+
 export function answerOutfit({ details }: IntentOf<'outfit'>, conversation: Conversation): StylistReply {
   const scoreOffsets = createRepetitionOffsets(conversation.outfits, REPETITION_PENALTY);
   const plan = planOutfit(createRequest(details), conversation, { scoreOffsets });
-  const caveat = details.hasUnknownPlans ? UNKNOWN_PLANS_TEXT : undefined;
+  const caveat = describeCaveat(details);
   return presentOutfit(plan, conversation, describeUnmatchedReference(details, conversation) ?? caveat);
 }

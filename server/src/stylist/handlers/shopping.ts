@@ -15,7 +15,6 @@ import { TODAY } from '../intent/circumstances.ts';
 import type { IntentOf } from '../intent/intent.ts';
 import type { ItemReference } from '../intent/itemReferences.ts';
 import type { StylistReply } from '../stylist.ts';
-import { createTextReply } from '../wording/outfitPhrases.ts';
 import {
   formatBullets,
   formatCount,
@@ -24,6 +23,7 @@ import {
   inflectForGarment,
   joinSentences,
 } from '../wording/phrases.ts';
+import { createTextReply } from '../wording/replies.ts';
 
 const MAX_RECOMMENDATION_COUNT = 3;
 const COAT_MAX_TEMPERATURE = 10;

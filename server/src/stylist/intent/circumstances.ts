@@ -1,7 +1,10 @@
+import { format, type Day as Weekday } from 'date-fns';
 import type { Season } from '../../items/vocabulary.ts';
+import { countDaysBetween, toCalendarDate } from '../calendarDates.ts';
 import type { Conditions } from '../engine/scoring.ts';
 import type { StylistContext } from '../stylist.ts';
 import { createKeywords, createKeywordTable, findKeywordValue, hasKeyword } from './keywords.ts';
+import { parseNamedDate } from './namedDates.ts';
 
 /** `offset` counts days from today. `label` is a phrase such as "tomorrow" or "on Friday". */
 export type Day = { offset: number; label: string };
@@ -27,7 +30,7 @@ export const RELATIVE_DAYS = createKeywordTable<Day>([
   ['today, this (morning|afternoon), right now, ootd', TODAY],
 ]);
 
-export const WEEKDAYS = createKeywordTable<number>([
+export const WEEKDAYS = createKeywordTable<Weekday>([
   ['monday, mon', 1],
   ['tuesday, tue', 2],
   ['wednesday, wed', 3],
@@ -85,6 +88,11 @@ const MAX_PLAUSIBLE_CELSIUS = 50;
 const MAX_PLAUSIBLE_FAHRENHEIT = 135;
 
 export function parseDay(text: string, today: string): Day | undefined {
+  const date = parseNamedDate(text, today, 'future');
+  if (date !== undefined) {
+    return { offset: countDaysBetween(today, toCalendarDate(date)), label: `on ${format(date, 'MMMM d')}` };
+  }
+
   const todayIndex = new Date(today).getUTCDay();
   const weekdayIndex = findKeywordValue(text, WEEKDAYS);
   if (weekdayIndex !== undefined) {

@@ -13,6 +13,8 @@ export const IDIOMS = createKeywordTable<string>([
   ['hot date', 'date'],
   ['too many layer', 'too warm'],
   ['(?<!another )pair of', ''],
+  ['stripe, stripy', 'striped'],
+  ['florals, flowery', 'floral'],
   ['brolly', 'umbrella'],
   ['look put together', 'look polished'],
   ['do i (really|actually|still|even)', 'do i'],
@@ -20,7 +22,9 @@ export const IDIOMS = createKeywordTable<string>([
   ['nothing to wear, no (idea|clue) what to wear, not (know|sure|decide) what to wear', 'what to wear'],
   ['on top of, underneath', 'with'],
   ['getting hitched, tying the knot, tie the knot', 'wedding'],
-  ['(a bit|a little|way too) much, over the top', 'too dressy'],
+  ['(a bit|a little|way too) much, (^|(?<=is ))too much(?= /|$), over the top', 'too dressy'],
+  ['not going (out|outside)', 'staying home'],
+  ['school run', 'errands'],
   ['no work, off work, not working', 'day off'],
   [
     '(am|is|are) not (going|headed|heading) to (a|an|the) [^/]+, (it|this) is not (a|an) [^/ ]+( interview)?',
@@ -36,9 +40,10 @@ export const TOPICS = createKeywordTable<Topic>([
     'packing',
   ],
   [
-    'how * (wash|clean|iron|fold|remove|shrink), stain (out|removal), dry clean, what size, my size, body (type|shape), hair, makeup',
+    'how * (wash|clean|iron|fold|remove|shrink), stain (out|removal), dry clean, what size, my size, body (type|shape), hair, makeup, wear (to|in) (bed|sleep), pajamas',
     'care',
   ],
+  ['(is|are) * (in style|in fashion|trending|trendy|fashionable), (fashion|latest|current) trend', 'fashion'],
   [
     '(delete|rename|archive|upload|edit) * (item|photo|outfit|closet|account), how * add * (item|clothes|photo)',
     'editing',
@@ -49,9 +54,15 @@ export const TOPICS = createKeywordTable<Topic>([
   ],
 ]);
 
-export const WORN_ON_DAY = createKeywords(
-  'what * (did|was) i (wear|wearing|have on), what i wore, what have i worn',
-);
+export const WEAR_LOOKUP = createKeywords(`
+  (what|which) * (did|was) i (last )?(wear|wearing|have on), what i (wore|was wearing|had on), what (have i|i have) (worn|been wearing),
+  (what|which) * i wore, what was my * (outfit|look), yesterday (outfit|look), same * as (yesterday|last), (outfit|look) from (yesterday|last)`);
+
+/** The values count days from the day of the previous question. */
+export const ADJACENT_DAYS = createKeywordTable([
+  ['(day|night) before( that)?$, previous day', -1],
+  ['day after( that)?$, (next|following) day', 1],
+]);
 
 export const LAST_WORN = createKeywords(`
   when * (did|was|were|have) * (wear|worn|wore|on|use|used|in|last), last (time|worn|wore|wear|used), (worn|wore|wear) * last$,
@@ -74,7 +85,7 @@ export const SHOPPING = createKeywords(`
   buy, buying, purchase, shop, shopping (list|idea|tip|advice|for|suggestion), ^shopping, invest, investing, missing, (short|low) on, worth it, gap, hole, lack, lacking,
   wishlist, wish list, add to my (closet|wardrobe|collection), (closet|wardrobe) need, (should|to) (i get|get) * (next|new|item),
   what (should|could) i get$, worth getting, need (more|new|any more|another) item, need (a|some|any) new item, do i need$,
-  what else do i need, round out, complete my (closet|wardrobe), spend * on, to spend, budget, gift card, (unlock|most new) * outfit, need another pair, staple, essential, splurge, sale`);
+  what else do i need, have enough, round out, complete my (closet|wardrobe), spend * on, to spend, budget, gift card, (unlock|most new) * outfit, need another pair, staple, essential, splurge, sale`);
 
 /** Overrides `SHOPPING`: the user wants an outfit for the shops. */
 export const GOING_SHOPPING = createKeywords('wear * (shop|shopping), (outfit|look) for shopping');
@@ -87,22 +98,29 @@ export const TRENDS = createKeywords(`
 
 export const INVENTORY = createKeywords(`
   how many, do i (have|own) * item, have i got * item, (what|which) item * (have|own)$, (show|list) * (my|all) item,
-  how big is my, count my, too (much|many) item, (is|are) there * item`);
+  (show|list|what are|which are) * my * (clothes|piece|things|stuff|item)$, how big is my, count my, too (much|many) item, (is|are) there * item`);
 
 export const WEATHER_QUESTION = createKeywords(`
   (what|how) is * (weather|forecast|temperature|temp), ^(weather|forecast|temperature), (weather|forecast) (like|say), umbrella,
-  expect * (rain|snow|sun), chance of, any rain, (will|is) it * (rain|raining|snow|snowing|cold|hot|warm|chilly|sunny|windy|wet|nice|freezing), how (cold|hot|warm|chilly), like (out|outside)`);
+  expect * (rain|snow|sun), chance of, any rain, (will|is) it * (rain|raining|snow|snowing|cold|colder|hot|hotter|warm|warmer|cooler|chilly|sunny|windy|wet|nice|freezing),
+  how (cold|hot|warm|chilly), like (out|outside)`);
 
 export const EXPLANATION = createKeywords(
   '^why(?! not), how come, explain, what is the (reason|thinking), what made you',
 );
+
+/** Asks whether the current outfit suits the weather. */
+export const WARMTH_CHECK = createKeywords(`
+  (^|/ )(is|will|would) (that|this) * (warm enough|too (warm|hot|cold|light|thin)),
+  (^|/ )(will|would|am) i * (warm enough|cold|freeze|hot|overheat)(?= in (it|that|this)| /|$)`);
 
 export const COMPATIBILITY = createKeywords(`
   (^|/ )(do|would|will|can|could|is|are) * item * (with|match|and) * item, item * together, ^(the |my )?item (and|with) (the |my )?item(?= /|$), clash`);
 
 export const SUITABILITY = createKeywords(`
   (^|/ )(can|could|should|may) i * (wear|bring|take|get away with) * item, (do|will) i need * item, too (cold|hot|warm) (for|to wear) * item,
-  (warm|cold|hot) enough (for|to wear) * item, (^|/ )(is|are|would|will) * item * (ok|okay|fine|appropriate|alright|enough|work|good|too|for|at|to|today|tomorrow|tonight), item weather, item (kind of )?day`);
+  (warm|cold|hot) enough (for|to wear) * item, (^|/ )(is|are|would|will) * item * (ok|okay|fine|appropriate|alright|enough|work|good|too|for|at|to|today|tomorrow|tonight), item weather, item (kind of )?day,
+  (good|right|ok|okay) (day|weather|idea|time) (for|to wear) * item`);
 
 export const PAIRING = createKeywords(`
   (go|goes|going|work|look|pair|wear|worn) * (with|over|under), match, matching, pair, pairing, style, styling, complement, combine, coordinate,
@@ -145,6 +163,13 @@ export const EARLIER_OUTFIT = createKeywordTable<'first' | 'previous'>([
   ],
 ]);
 
+/** Asks to fill one part of an outfit, as in "which shoes?" and "what bag goes with that?". */
+export const OPEN_CHOICE = createKeywords('(^|/ |and )(what|which) item');
+
+export const SEVERAL_OUTFITS = createKeywords(
+  '([2-9]|two|three|four|five|few|couple|several) (of |different )?(outfit|look|option|idea)',
+);
+
 export const CHOICE = createKeywords('item (or|vs|versus) (the |my |a )?item, between * item and * item');
 
 /** Announces plans, whether or not `EVENTS` knows them. */
@@ -167,7 +192,7 @@ export const ADJUSTMENTS = createKeywordTable<Adjustment>([
   ],
   [
     `more (casual|relaxed|comfortable|comfy|laid back|chill), (less|too|not so|not as|not too|nothing too|nothing) (formal|dressy|fancy|smart|stuffy|serious|stiff),
-     dress * down, comfier, comfy, comfortable, relaxed, laid back, low key, overdressed, simpler`,
+     dress * down, comfier, comfy, comfortable, relaxed, laid back, low key, overdressed, simpler, loose, looser, baggy, bloated`,
     'moreCasual',
   ],
   [
@@ -187,7 +212,7 @@ export const ADJUSTMENTS = createKeywordTable<Adjustment>([
 ]);
 
 export const PRONOUN = createKeywords(
-  '(with|wear|wore|worn|style|match|pair) (it|them|that|those|this|these)',
+  '(with|wear|wore|worn|style|match|pair) (it|them|that|those|this|these)(?! (week|weekend|month|year|morning|evening|day))',
 );
 
 export const SMALL_TALK = createKeywordTable<'help' | 'thanks' | 'greeting'>([

@@ -1,3 +1,5 @@
+import { spellOutNumericDates } from './namedDates.ts';
+
 /** Stands for any punctuation that ends a clause. */
 const CLAUSE_BREAK = '/';
 
@@ -85,12 +87,12 @@ export function splitIntoWords(text: string): string[] {
   return words;
 }
 
-/** Like `splitIntoWords`, and also spells out contractions and temperatures, which item names do not have. */
+/** Like `splitIntoWords`, and also spells out contractions, dates and temperatures, which item names do not have. */
 export function splitSentenceIntoWords(sentence: string): string[] {
   return splitIntoWords(
     SENTENCE_REPLACEMENTS.reduce(
       (text, [pattern, replacement]) => text.replace(pattern, replacement),
-      sentence.toLowerCase(),
+      spellOutNumericDates(sentence).toLowerCase(),
     ),
   );
 }

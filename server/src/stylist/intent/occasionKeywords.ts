@@ -1,8 +1,12 @@
 import type { DressCode } from '../engine/scoring.ts';
 import { createKeywordTable } from './keywords.ts';
 
-/** `label` completes the phrase "For …". */
-export type Event = DressCode & { label: string };
+export type Event = DressCode & {
+  /** Completes the phrase "For …". */
+  label: string;
+  /** The user stays at home, so the outfit needs no protection from the weather. */
+  isAtHome?: boolean;
+};
 
 export const EVENTS = createKeywordTable<Event>([
   [
@@ -34,8 +38,8 @@ export const EVENTS = createKeywordTable<Event>([
   ],
   ['hike, hiking, camping, trail, trek', { label: 'a day outdoors', occasion: 'sport', formality: 0.6 }],
   [
-    '(work|working) from home, wfh, home office',
-    { label: 'working from home', occasion: 'casual', formality: 1 },
+    '(work|working|studying) (from|at) home, wfh, home office, working remotely, remote work',
+    { label: 'working from home', occasion: 'casual', formality: 1, isAtHome: true },
   ],
   [
     'date, romantic, anniversary, valentine, crush, dinner with my (boyfriend|girlfriend|wife|husband|partner)',
@@ -75,8 +79,13 @@ export const EVENTS = createKeywordTable<Event>([
     { label: 'class', occasion: 'casual', formality: 1.5 },
   ],
   [
-    `casual, errand, grocery, groceries, park, playground, gardening, moving house, picnic, barbecue, bbq, walk, walking, lounging, lazy, at home, day off,
-     everyday, chilling, hanging out, game`,
+    `at home, (stay|staying|stuck) (in|home|inside|indoors), home (all day|sick), sick day, around the house, couch, sofa, lounging,
+     night in$, not (leaving|going anywhere), lazy (day|morning|saturday|sunday|weekend)`,
+    { label: 'a day at home', occasion: 'casual', formality: 0.6, isAtHome: true },
+  ],
+  [
+    `casual, errand, grocery, groceries, market, supermarket, park, playground, gardening, moving house, picnic, barbecue, bbq, walk, walking, lazy, day off,
+     everyday, chilling, hanging out, game, dentist, doctor, appointment, (pick|picking|drop|dropping) (up|off) * kid, chores`,
     { label: 'an easy day', occasion: 'casual', formality: 1.1 },
   ],
 ]);

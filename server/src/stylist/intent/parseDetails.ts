@@ -1,7 +1,14 @@
 import type { StylistContext } from '../stylist.ts';
 import { parseDay, parseStatedWeather } from './circumstances.ts';
 import type { Adjustment, OutfitDetails } from './intent.ts';
-import { ADJUSTMENTS, EVERYTHING_ELSE, EXCLUSION_CUES, PLANS, UNAVAILABLE } from './intentKeywords.ts';
+import {
+  ADJUSTMENTS,
+  EVERYTHING_ELSE,
+  EXCLUSION_CUES,
+  PLANS,
+  SEVERAL_OUTFITS,
+  UNAVAILABLE,
+} from './intentKeywords.ts';
 import type { LocatedReference } from './itemReferences.ts';
 import { findKeywordValue, hasKeyword, replaceKeywords } from './keywords.ts';
 import { EVENTS } from './occasionKeywords.ts';
@@ -66,6 +73,7 @@ export function parseDetails(
     event,
     weather,
     hasUnknownPlans: event === undefined && weather === undefined && hasKeyword(remainingText, PLANS),
+    asksForSeveral: hasKeyword(text, SEVERAL_OUTFITS),
     replacesRest: hasKeyword(text, EVERYTHING_ELSE),
     adjustments,
     ...splitByPolarity(words, references),

@@ -8,7 +8,9 @@ import {
 } from './circumstances.ts';
 import { COLORS_BY_WORD, FUNCTION_WORDS, GARMENT_TERMS, MATERIAL_WORDS } from './garmentWords.ts';
 import * as intentKeywords from './intentKeywords.ts';
+import { MONTHS } from './namedDates.ts';
 import { EVENTS } from './occasionKeywords.ts';
+import { HOLIDAYS, RELATIVE_PERIODS } from './pastPeriods.ts';
 
 const keywordSources = [
   ...Object.values(intentKeywords),
@@ -16,6 +18,9 @@ const keywordSources = [
   RELATIVE_DAYS,
   WEEKDAYS,
   WEEKEND,
+  MONTHS,
+  HOLIDAYS,
+  RELATIVE_PERIODS,
   TEMPERATURE_RANGES,
   PRECIPITATION,
   SEASON_NAMES,

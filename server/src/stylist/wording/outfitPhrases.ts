@@ -1,4 +1,3 @@
-import { LIMITS } from '../../limits.ts';
 import type { PlannedOutfit, Wardrobe } from '../conversation/planOutfit.ts';
 import { isBaseGarment } from '../engine/closetGaps.ts';
 import { getColorHarmony, HARMONY } from '../engine/colorHarmony.ts';
@@ -6,7 +5,6 @@ import { isRightForTemperature, type Garment, type Slot } from '../engine/garmen
 import { findMissingSlots } from '../engine/rankOutfits.ts';
 import { isAgainstDressCode } from '../engine/scoring.ts';
 import type { ItemReference } from '../intent/itemReferences.ts';
-import type { StylistReply } from '../stylist.ts';
 import {
   capitalizeFirstLetter,
   formatDuration,
@@ -158,15 +156,4 @@ export function pickFreshReason(
   const isRepeated = (reason: string) =>
     messages.some(({ text, date }) => date === today && text.includes(capitalizeFirstLetter(reason)));
   return reasons.find((reason) => reason !== undefined && !isRepeated(reason));
-}
-
-export function createOutfitReply(text: string, outfit: Garment[]): StylistReply {
-  return {
-    text,
-    outfitSuggestion: outfit.length >= LIMITS.minOutfitItemCount ? outfit.map(({ id }) => id) : null,
-  };
-}
-
-export function createTextReply(text: string): StylistReply {
-  return { text, outfitSuggestion: null };
 }

@@ -1,5 +1,4 @@
 import type { Category, GarmentType } from '../../items/vocabulary.ts';
-import { countDaysBetween } from '../calendarDates.ts';
 import { getGarmentType, type Garment } from '../engine/garment.ts';
 import { COLORS_BY_WORD, MATERIAL_WORDS } from '../intent/garmentWords.ts';
 import { isEnglishWord } from '../intent/spelling.ts';
@@ -48,27 +47,13 @@ export function formatDuration(dayCount: number): string {
   return dayCount < 365 ? formatCount(Math.floor(dayCount / 30), 'month') : 'over a year';
 }
 
-/** Such as "yesterday" or "five weeks ago, on December 4". */
-export function formatPastDate(date: string, today: string): string {
-  const dayCount = countDaysBetween(date, today);
-  if (dayCount <= 1) return dayCount === 1 ? 'yesterday' : 'today';
-  const year = dayCount > 300 ? 'numeric' : undefined;
-  const calendarDate = new Date(date).toLocaleDateString('en-US', {
-    month: 'long',
-    day: 'numeric',
-    year,
-    timeZone: 'UTC',
-  });
-  return `${formatDuration(dayCount)} ago, on ${calendarDate}`;
-}
-
 /** True for "Wool coat" and "Black Chelsea boots", false for "North Face jacket" and "Black Pants". */
 function startsWithCommonWord(name: string): boolean {
   const firstWord = /^\p{Lu}\p{Ll}+(?![\p{L}'’])/u.exec(name)?.[0].toLowerCase() ?? '';
   const hasProperNoun = / \p{Lu}\p{Ll}/u.test(name);
   const isTitleCase = / \p{Lu}\p{Ll}+$/u.test(name);
-  if (!hasProperNoun) return isEnglishWord(firstWord);
-  return !isTitleCase && (COLORS_BY_WORD.has(firstWord) || MATERIAL_WORDS.has(firstWord));
+  const isDescriptive = COLORS_BY_WORD.has(firstWord) || MATERIAL_WORDS.has(firstWord);
+  return hasProperNoun ? !isTitleCase && isDescriptive : isDescriptive || isEnglishWord(firstWord);
 }
 
 /** The item's name as it reads inside a sentence: "black pants", but "Levi's 501". */

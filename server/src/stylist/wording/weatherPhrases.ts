@@ -40,10 +40,12 @@ export function introduceOutlook(outlook: Outlook, units: Units): string {
       return `For ${temperature}${precipitation === 'none' ? '' : ` and ${precipitation}`},`;
     case 'statedWeather':
       return `For a ${describeConditions(outlook)} day,`;
-    case 'statedSeason':
+    case 'typicalSeason':
       return `For ${precipitation === 'none' ? 'a typical' : 'a wet'} ${season} day,`;
     case 'lastForecastDay':
       return `The forecast doesn’t reach ${day.label.replace(/^on /, '')} yet. If it stays around ${temperature},`;
+    case 'indoors':
+      return 'Since you’re staying in,';
     case 'calendarSeason':
       return 'I don’t have a forecast right now. Going by the season,';
   }

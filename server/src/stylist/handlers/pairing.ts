@@ -5,13 +5,10 @@ import { planOutfit, type PlannedOutfit } from '../conversation/planOutfit.ts';
 import { isBaseGarment } from '../engine/closetGaps.ts';
 import { getColorHarmony, HARMONY } from '../engine/colorHarmony.ts';
 import type { Garment } from '../engine/garment.ts';
-import { isOuterwearNeeded } from '../engine/rankOutfits.ts';
-import { isAgainstDressCode, scorePair } from '../engine/scoring.ts';
+import { scorePair } from '../engine/scoring.ts';
 import type { IntentOf } from '../intent/intent.ts';
 import type { StylistReply } from '../stylist.ts';
 import {
-  createOutfitReply,
-  createTextReply,
   describeColors,
   describeDressCode,
   describeRotation,
@@ -26,9 +23,8 @@ import {
   inflectForGarment,
   joinSentences,
 } from '../wording/phrases.ts';
+import { createOutfitReply, createTextReply } from '../wording/replies.ts';
 import { describeUnmatchedReference, presentOutfit } from './outfit.ts';
-
-const RAIN_SENSITIVE_MAX_RATING = -1.5;
 
 /** In "What shoes go with the dress?", the shoes are the answer and only the dress is the subject. */
 function findAnswerGarments({ request: { included }, requestedGarments }: PlannedOutfit): Garment[] {
@@ -112,59 +108,6 @@ export function answerCompatibility(
     excludedIds: new Set(details.included[1]?.matches.map(({ id }) => id)),
   };
   return presentPairing(planOutfit(request, conversation), conversation, `I wouldn’t: ${problem}.`);
-}
-
-function findObjection(
-  garment: Garment,
-  { outlook, request: { event }, unseasonableGarment }: PlannedOutfit,
-): string | undefined {
-  const [name, verb] = [formatGarment(garment), inflectForGarment(garment, 'is', 'are')];
-  if (garment === unseasonableGarment) {
-    return `it’s too ${outlook.tempMax < garment.minTemperature ? 'cold' : 'warm'} for ${name}`;
-  }
-  if (outlook.precipitation !== 'none' && garment.rainRating <= RAIN_SENSITIVE_MAX_RATING) {
-    return `${name} ${verb} not made for ${outlook.precipitation}`;
-  }
-  if (event !== null && isAgainstDressCode(garment, event)) {
-    return `${name} ${verb} too ${garment.formality < event.formality ? 'casual' : 'dressy'} for ${event.label}`;
-  }
-  return undefined;
-}
-
-export function answerSuitability(
-  { details }: IntentOf<'suitability'>,
-  conversation: Conversation,
-): StylistReply {
-  const unmatchedText = describeUnmatchedReference(details, conversation);
-  const plan = planOutfit(createRequest(details), conversation);
-  const [garment] = plan.requestedGarments;
-  if (garment === undefined) return presentOutfit(plan, conversation, unmatchedText);
-
-  const objection = findObjection(garment, plan);
-  if (objection !== undefined) {
-    const request = { ...plan.request, included: [], excludedIds: new Set([garment.id]) };
-    return presentOutfit(planOutfit(request, conversation), conversation, `I wouldn’t: ${objection}.`);
-  }
-  const isOptionalLayer = garment.slot === 'outerwear' && !isOuterwearNeeded(plan.criteria);
-  const verdict = isOptionalLayer
-    ? `You could do without a layer, but ${formatGarment(garment)} won’t be too warm.`
-    : `${formatGarment(garment)} ${inflectForGarment(garment, 'is', 'are')} a good call.`;
-  return presentOutfit({ ...plan, requestedGarments: [] }, conversation, verdict);
-}
-
-export function answerChoice({ details }: IntentOf<'choice'>, conversation: Conversation): StylistReply {
-  const [firstOption] = details.included;
-  const matches = details.included.flatMap((reference) => reference.matches);
-  if (firstOption === undefined || matches.length === 0)
-    return answerPairing({ type: 'pairing', details }, conversation);
-
-  const plan = planOutfit(
-    createRequest({ ...details, included: [{ ...firstOption, matches }] }),
-    conversation,
-  );
-  const verdict = `I’d go with ${formatGarments(plan.requestedGarments)}.`;
-  const hasVerdict = plan.requestedGarments.length > 0 && plan.unseasonableGarment === undefined;
-  return presentOutfit({ ...plan, requestedGarments: [] }, conversation, hasVerdict ? verdict : undefined);
 }
 
 export function answerColorAdvice(

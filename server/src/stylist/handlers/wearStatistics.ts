@@ -6,19 +6,19 @@ import { isRightForTemperature, type Garment } from '../engine/garment.ts';
 import { TODAY } from '../intent/circumstances.ts';
 import type { IntentOf } from '../intent/intent.ts';
 import { createReference } from '../intent/itemReferences.ts';
+import type { PastPeriod } from '../intent/pastPeriods.ts';
 import type { StylistReply } from '../stylist.ts';
-import { createOutfitReply, createTextReply } from '../wording/outfitPhrases.ts';
+import { formatPastDate, formatPeriod } from '../wording/datePhrases.ts';
 import {
   formatBullets,
   formatCount,
   formatDuration,
   formatGarment,
-  formatGarments,
-  formatPastDate,
   formatTimes,
   getNoun,
   inflectForGarment,
 } from '../wording/phrases.ts';
+import { createOutfitReply, createTextReply } from '../wording/replies.ts';
 
 const FORGOTTEN_DAY_COUNT = 90;
 const MAX_LINE_COUNT = 4;
@@ -45,9 +45,7 @@ export function answerLastWorn({ reference }: IntentOf<'lastWorn'>, { today }: C
   );
   const [garment] = garments;
   if (garment === undefined) {
-    return createTextReply(
-      'Which piece do you mean? Name it as it is in your closet. To look up an occasion, search your notes in the Calendar.',
-    );
+    return createTextReply('Which piece do you mean? Name it as it is in your closet.');
   }
 
   if (garments.length > 1) {
@@ -68,48 +66,59 @@ export function answerLastWorn({ reference }: IntentOf<'lastWorn'>, { today }: C
   );
 }
 
-export function answerWornOnDay({ day }: IntentOf<'wornOnDay'>, { garments }: Conversation): StylistReply {
-  // The context has only each item's last wear, which is reliable for today and yesterday.
-  if (day === undefined || (day.offset !== 0 && day.offset !== -1)) {
-    return createTextReply(
-      'The Calendar tab shows what you wore on any day, and its search finds an occasion by your notes.',
-    );
+/** `garments` with the wear counts of `period` only. */
+async function countWearsInPeriod(
+  garments: Garment[],
+  period: PastPeriod,
+  { listWearLogs }: Conversation,
+): Promise<Garment[]> {
+  const wearCounts = new Map<string, number>();
+  for (const { itemIds } of await listWearLogs(period)) {
+    for (const id of itemIds) wearCounts.set(id, (wearCounts.get(id) ?? 0) + 1);
   }
-  const wornGarments = garments.filter((garment) => garment.unwornDayCount === -day.offset);
-  return createTextReply(
-    wornGarments.length > 0
-      ? `You wore ${formatGarments(wornGarments, 5)} ${day.label}.`
-      : `I don’t see anything from this closet that you last wore ${day.label}. The Calendar tab has your full history.`,
-  );
+  return garments.map((garment) => ({ ...garment, wearCount: wearCounts.get(garment.id) ?? 0 }));
 }
 
-export function answerMostWorn(
-  { reference }: IntentOf<'mostWorn'>,
-  { garments }: Conversation,
-): StylistReply {
-  const lines = findMostWornGarments(reference?.matches ?? garments)
+export async function answerMostWorn(
+  { reference, period }: IntentOf<'mostWorn'>,
+  conversation: Conversation,
+): Promise<StylistReply> {
+  const garments = reference?.matches ?? conversation.garments;
+  const countedGarments =
+    period === undefined ? garments : await countWearsInPeriod(garments, period, conversation);
+  const lines = findMostWornGarments(countedGarments)
     .slice(0, MAX_LINE_COUNT)
     .map((garment) => `${getNoun(garment)}: ${formatCount(garment.wearCount, 'wear')}`);
-  return lines.length === 0
-    ? NO_HISTORY_REPLY
-    : createTextReply(formatBullets('You reach for these the most:', lines));
+  if (lines.length === 0) return NO_HISTORY_REPLY;
+  const heading =
+    period === undefined
+      ? 'You reach for these the most:'
+      : `You wore these the most ${formatPeriod(period, conversation.today)}:`;
+  return createTextReply(formatBullets(heading, lines));
 }
 
-export function answerNeglected(
-  { reference }: IntentOf<'neglected'>,
+export async function answerNeglected(
+  { reference, period }: IntentOf<'neglected'>,
   conversation: Conversation,
-): StylistReply {
-  const { garments } = conversation;
-  if (garments.every(({ wearCount }) => wearCount === 0)) return NO_HISTORY_REPLY;
+): Promise<StylistReply> {
+  if (conversation.garments.every(({ wearCount }) => wearCount === 0)) return NO_HISTORY_REPLY;
 
-  const forgottenGarments = findForgottenGarments(reference?.matches ?? garments);
+  const garments = reference?.matches ?? conversation.garments;
+  const forgottenGarments =
+    period === undefined
+      ? findForgottenGarments(garments)
+      : (await countWearsInPeriod(garments, period, conversation))
+          .filter(({ wearCount }) => wearCount === 0)
+          .sort((first, second) => second.unwornDayCount - first.unwornDayCount);
+  const timeSpan =
+    period === undefined
+      ? `in the last ${FORGOTTEN_DAY_COUNT} days`
+      : formatPeriod(period, conversation.today);
   if (forgottenGarments.length === 0) {
-    return createTextReply(
-      `Nothing is being neglected: you’ve worn all of it in the last ${FORGOTTEN_DAY_COUNT} days.`,
-    );
+    return createTextReply(`Nothing is being neglected: you wore all of it ${timeSpan}.`);
   }
 
-  const heading = `You haven’t worn ${formatCount(forgottenGarments.length, 'piece')} in ${FORGOTTEN_DAY_COUNT} days or more${forgottenGarments.length > MAX_LINE_COUNT ? ', starting with' : ''}:`;
+  const heading = `You left ${formatCount(forgottenGarments.length, 'piece')} unworn ${timeSpan}${forgottenGarments.length > MAX_LINE_COUNT ? ', starting with' : ''}:`;
   const lines = forgottenGarments
     .slice(0, MAX_LINE_COUNT)
     .map(
@@ -118,9 +127,12 @@ export function answerNeglected(
     );
   const list = formatBullets(heading, lines);
 
-  const { tempMax } = getOutlook(TODAY, {}, conversation);
+  const { tempMax, precipitation } = getOutlook(TODAY, {}, conversation);
   const wearableGarment = forgottenGarments.find(
-    (garment) => garment.slot !== 'other' && isRightForTemperature(garment, tempMax),
+    (garment) =>
+      garment.slot !== 'other' &&
+      isRightForTemperature(garment, tempMax) &&
+      (precipitation === 'none' || garment.rainRating >= 0),
   );
   if (wearableGarment === undefined) return createTextReply(list);
   const { outfit } = planOutfit(
