@@ -1,7 +1,19 @@
+import type { WorkerEvents } from 'graphile-worker';
 import type { Database } from '../database/pool.ts';
 
 export const HEARTBEAT_INTERVAL_MS = 5000;
 const HEARTBEAT_TIMEOUT_SECONDS = 30;
+
+/**
+ * Returns a function that lists the worker pools that are running a job. Only those send heartbeats, because a
+ * pool can hold a lock that it does not know of, when the connection broke while it took or finished that job.
+ */
+export function trackBusyPools(events: WorkerEvents): () => string[] {
+  const poolIdsByWorkerId = new Map<string, string>();
+  events.on('job:start', ({ worker }) => poolIdsByWorkerId.set(worker.workerId, worker.workerPool.id));
+  events.on('job:complete', ({ worker }) => poolIdsByWorkerId.delete(worker.workerId));
+  return () => [...new Set(poolIdsByWorkerId.values())];
+}
 
 /** Uses the database's clock, which all workers share. */
 export async function recordHeartbeat(database: Database, poolIds: string[]): Promise<void> {
@@ -12,8 +24,8 @@ export async function recordHeartbeat(database: Database, poolIds: string[]): Pr
   );
 }
 
-/** graphile-worker alone would keep the jobs of a killed worker locked for four hours. */
-export async function unlockJobsOfDeadWorkers(database: Database): Promise<void> {
+/** graphile-worker alone would keep a job that nobody is running locked for four hours. */
+export async function unlockAbandonedJobs(database: Database): Promise<void> {
   const timeout = `${HEARTBEAT_TIMEOUT_SECONDS} seconds`;
   await database.query('delete from worker_heartbeats where last_seen_at < now() - $1::interval', [timeout]);
   await database.query(

@@ -14,8 +14,8 @@ export function createQueueLogger(logger: Logger): QueueLogger {
 }
 
 /**
- * graphile-worker records a task's outcome as soon as it returns, and ends the process if that query fails.
- * A task that ends during an outage therefore holds its outcome until the queue's own pool answers.
+ * graphile-worker records a task's outcome as soon as it returns, and does not retry that query.
+ * A task that ends during an outage holds its outcome until the queue's own pool answers, or it would run again.
  */
 async function waitForDatabase(helpers: JobHelpers): Promise<void> {
   await pRetry(() => helpers.query('select'), DATABASE_RETRY_SCHEDULE);

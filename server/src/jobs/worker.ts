@@ -2,7 +2,7 @@ import { EventEmitter } from 'node:events';
 import { parseCronItems, run, type ParsedCronItem, type WorkerEvents } from 'graphile-worker';
 import type { WorkerDependencies } from '../dependencies.ts';
 import { ALL_JOBS } from './allJobs.ts';
-import { HEARTBEAT_INTERVAL_MS, recordHeartbeat, unlockJobsOfDeadWorkers } from './heartbeat.ts';
+import { HEARTBEAT_INTERVAL_MS, recordHeartbeat, trackBusyPools, unlockAbandonedJobs } from './heartbeat.ts';
 import type { Job } from './job.ts';
 import { createQueueLogger, createTaskList } from './taskList.ts';
 
@@ -27,9 +27,8 @@ function getCronItems(jobs: Job[]): ParsedCronItem[] {
 
 export async function startWorker(dependencies: WorkerDependencies): Promise<Worker> {
   const { config, pool, logger } = dependencies;
-  const poolIds: string[] = [];
   const events: WorkerEvents = new EventEmitter();
-  events.on('pool:create', ({ workerPool }) => poolIds.push(workerPool.id));
+  const listBusyPoolIds = trackBusyPools(events);
 
   const startRunner = (jobs: Job[], concurrency: number) =>
     run({
@@ -50,8 +49,8 @@ export async function startWorker(dependencies: WorkerDependencies): Promise<Wor
   ];
 
   const heartbeatTimer = setInterval(() => {
-    recordHeartbeat(pool, poolIds)
-      .then(() => unlockJobsOfDeadWorkers(pool))
+    recordHeartbeat(pool, listBusyPoolIds())
+      .then(() => unlockAbandonedJobs(pool))
       .catch((error: unknown) => logger.warn({ err: error }, 'Worker heartbeat failed'));
   }, HEARTBEAT_INTERVAL_MS);
 

@@ -10,6 +10,11 @@ const RESTART_DELAY_MS = 2000;
 
 /** Runs the worker in this process until it is shut down. */
 export async function runWorker(dependencies: WorkerDependencies): Promise<void> {
+  // graphile-worker does not handle a failure of the query that records a job's outcome. The job then stays
+  // locked until `unlockAbandonedJobs` finds it, which is no reason to end the other jobs.
+  process.on('unhandledRejection', (error) =>
+    dependencies.logger.error({ err: error }, 'Unhandled rejection'),
+  );
   const worker = await startWorker(dependencies);
   let isStopRequested = false;
   stopOnShutdown(dependencies.logger, async () => {

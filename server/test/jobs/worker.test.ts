@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
-import { failAbandonedItemsJob } from '../../src/items/jobs.ts';
-import { recordHeartbeat, unlockJobsOfDeadWorkers } from '../../src/jobs/heartbeat.ts';
+import { failAbandonedItemsJob, processItemJob } from '../../src/items/jobs.ts';
+import { recordHeartbeat, unlockAbandonedJobs } from '../../src/jobs/heartbeat.ts';
 import { startWorker } from '../../src/jobs/worker.ts';
 import { addPhoto, pullRecords } from '../support/apiCalls.ts';
 import { createBlankPhoto } from '../support/photos.ts';
@@ -27,7 +27,7 @@ async function addPhotoWithLockedJob({ secondsAgo, attempts }: { secondsAgo: num
 
 async function runRecovery(): Promise<void> {
   const { pool, dependencies } = user.server;
-  await unlockJobsOfDeadWorkers(pool);
+  await unlockAbandonedJobs(pool);
   await failAbandonedItemsJob.run(dependencies, {}, { isLastAttempt: true });
   await user.server.runJobs();
 }
@@ -71,6 +71,25 @@ describe('recovery', () => {
     await runRecovery();
 
     expect(await getStatuses()).toEqual(['failed']);
+  });
+
+  it('processes a photo that a live but idle worker holds without knowing it', async () => {
+    const { pool, dependencies } = user.server;
+    vi.spyOn(processItemJob, 'run').mockImplementationOnce(async () => {
+      // A copy of the running job stays behind, locked by the same pool.
+      await pool.query(
+        `insert into graphile_worker._private_jobs (task_id, payload, locked_by, locked_at)
+         select task_id, payload, locked_by, now() - interval '31 seconds' from graphile_worker._private_jobs
+         where key like 'process_item:%'`,
+      );
+    });
+    await addPhoto(user);
+
+    const worker = await startWorker(dependencies);
+    onTestFinished(() => worker.stop());
+    await waitUntil('the photo is done', async () => !(await getStatuses()).includes('processing'));
+
+    expect(await getStatuses()).toEqual(['review']);
   });
 
   it('leaves a photo that is waiting in the queue', async () => {

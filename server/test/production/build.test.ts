@@ -11,6 +11,7 @@ import { createDatabaseIfMissing } from '../../dev/database.ts';
 import { composeGarmentPhoto } from '../../dev/demo/artwork/photos.ts';
 import { startSmtpSink, type SmtpSink } from '../../dev/mail/smtpSink.ts';
 import type { Environment } from '../../src/config.ts';
+import { withConnection } from '../../src/database/connection.ts';
 import { addPhoto, downloadImage, postMedia, pullRecord, pullRecords } from '../support/apiCalls.ts';
 import { findFreePort, SERVER_DIRECTORY, startServerProcess } from '../support/serverProcess.ts';
 import { createTestDatabaseUrl } from '../support/testDatabase.ts';
@@ -145,6 +146,29 @@ it('finishes a request in flight on SIGTERM and exits with status 0', async () =
   const [response] = await once(request.end('{"email":"bea@example.com"}'), 'response');
 
   expect([response.resume().statusCode, await exitCode]).toEqual([202, 0]);
+});
+
+it('keeps the worker running when the outcome of a job cannot be recorded', async () => {
+  const databaseUrl = createTestDatabaseUrl('unrecorded');
+  await createDatabaseIfMissing(databaseUrl);
+  await runCommand('migrate', { DATABASE_URL: databaseUrl });
+  await withConnection(databaseUrl, (client) =>
+    client.query(`
+      create function refuse() returns trigger language plpgsql as 'begin raise exception ''refused''; end';
+      create trigger refuse before delete on graphile_worker._private_jobs for each row execute function refuse();
+      select graphile_worker.add_job('purge_deleted_accounts')`),
+  );
+
+  const workerEnvironment = { ...environment, DATABASE_URL: databaseUrl };
+  const worker = await startServerProcess(
+    [join(directory, 'dist/main.js'), 'worker'],
+    workerEnvironment,
+    directory,
+  );
+  onTestFinished(async () => void (await worker.stop()));
+  await worker.waitForLogMessage('Unhandled rejection');
+
+  expect(await worker.stop()).toBe(0);
 });
 
 it('refuses to start on a database that is not migrated', async () => {
