@@ -68,7 +68,7 @@ export function fitAccessory(body: Body, fabric: Fabric): Panel[] {
     {
       source: createProfileSurface(() => ({ left: 0, right: width }), 0, height),
       target: createProfileSurface(() => createSpan(x, (width * scale) / 2), top, top + height * scale),
-      getOpacity: (_, textureOpacity) => textureOpacity,
+      getOpacity: (_x, _y, textureOpacity) => textureOpacity,
     },
   ];
 }

@@ -1,4 +1,4 @@
-import { findConnectedComponents } from '../../analysis/connectedComponents.ts';
+import { findRegions, type Region } from '../../analysis/connectedComponents.ts';
 import type { Mask } from '../../analysis/pixels.ts';
 import {
   clampValue,
@@ -14,7 +14,8 @@ import {
   smoothStep,
   type Surface,
 } from './geometry.ts';
-import { filterMask, findExtent } from './maskRows.ts';
+import { findExtent } from './maskRows.ts';
+import { filterMask } from './maskSelection.ts';
 import type { Levels, Torso } from './torso.ts';
 
 // In standing heights.
@@ -30,20 +31,25 @@ export type ArmSkin = { mask: Mask; patches: Point[][] };
 
 const getMedianX = (points: Point[]): number => findMedian(points.map(({ x }) => x));
 
+/** Returns the pixels of `region` row by row. `width` is that of its mask. */
+function listPoints({ runs }: Region, width: number): Point[] {
+  const points: Point[] = [];
+  for (const { start, end } of runs) {
+    for (let index = start; index < end; index++)
+      points.push({ x: index % width, y: Math.floor(index / width) });
+  }
+  return points;
+}
+
 /** Tells arms and hands from the neckline, which touches the chest's center, and from the legs. */
 export function findArmSkin(skin: Mask, silhouette: Mask, phoneHand: Mask, levels: Levels): ArmSkin {
   const { height, shoulder, crotch } = levels;
   const chestRow = Math.round(shoulder + 0.07 * height);
   const chest = findExtent(silhouette, chestRow);
-  const { componentIndices, areas } = findConnectedComponents(
+  const components = findRegions(
     filterMask(skin, (_, y) => y >= chestRow),
     1,
-  );
-  const components = areas.map((): Point[] => []);
-  componentIndices.forEach((component, index) => {
-    if (component >= 0)
-      components[component]!.push({ x: index % skin.width, y: Math.floor(index / skin.width) });
-  });
+  ).map((region) => listPoints(region, skin.width));
 
   const isNeckline = (points: Point[]): boolean =>
     chest !== undefined &&
@@ -57,9 +63,10 @@ export function findArmSkin(skin: Mask, silhouette: Mask, phoneHand: Mask, level
       (points) => points.length > (MIN_HAND_SIZE * height) ** 2 && !isNeckline(points) && !isLeg(points),
     )
     .sort((first, second) => second.length - first.length);
-  const armComponents = new Set(patches.map((points) => components.indexOf(points)));
+  const data = new Uint8Array(skin.data.length);
+  for (const points of patches) for (const { x, y } of points) data[y * skin.width + x] = 255;
   return {
-    mask: filterMask(skin, (_x, _y, index) => armComponents.has(componentIndices[index]!)),
+    mask: { ...skin, data },
     patches: patches.slice(0, 2).sort((first, second) => getMedianX(first) - getMedianX(second)),
   };
 }
@@ -147,12 +154,10 @@ export function createArmSurface(arm: Arm, height: number, length: number, ease:
   };
 }
 
-/** Returns the arm skin beyond the wrists. */
-export function selectHands(armSkin: Mask, arms: Arm[], height: number): Mask {
-  return filterMask(armSkin, (x, y) =>
-    arms.some(({ elbow, wrist, isHandVisible }) => {
-      const isPastWrist = measureDistance({ x, y }, elbow) >= measureDistance(wrist, elbow);
-      return isHandVisible && isPastWrist && measureDistance({ x, y }, wrist) < 1.4 * HAND_LENGTH * height;
-    }),
+export function isPastWrist({ elbow, wrist, isHandVisible }: Arm, point: Point, height: number): boolean {
+  return (
+    isHandVisible &&
+    measureDistance(point, wrist) < 1.4 * HAND_LENGTH * height &&
+    measureDistance(point, elbow) >= measureDistance(wrist, elbow)
   );
 }

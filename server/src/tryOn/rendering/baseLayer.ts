@@ -1,4 +1,4 @@
-import { selectLabels } from '../../analysis/fullBody/labelMap.ts';
+import { LABEL, type Label } from '../../analysis/fullBody/labels.ts';
 import type { RgbaImage } from '../../analysis/garmentAnalyzer.ts';
 import type { Mask } from '../../analysis/pixels.ts';
 import { type Arm, createArmSurface } from './arms.ts';
@@ -14,24 +14,30 @@ import {
   type Surface,
 } from './geometry.ts';
 import { inpaintRows } from './inpainting.ts';
-import { growMask, invertMask } from './maskFilters.ts';
-import { filterMask } from './maskRows.ts';
+import { growMask, selectSurroundings } from './maskFilters.ts';
+import { filterMask, samplePixels } from './maskSelection.ts';
 import { createFrontSurface } from './upperGarments.ts';
 
 /** Covers the soft edge of the replaced clothes, in standing heights. */
 const ERASURE_MARGIN = 0.007;
-const SAMPLE_STRIDE = 5;
+/** What the margin around the replaced clothes must not erase. */
+const KEPT_LABELS: number[] = [
+  LABEL.top,
+  LABEL.bottom,
+  LABEL.dress,
+  LABEL.outerwear,
+  LABEL.shoes,
+  LABEL.legwear,
+  LABEL.hair,
+];
 /** For a person who shows no skin, or no bottom. */
 const NEUTRAL_COLOR = [120, 115, 112];
 /** The light across a round limb, from one edge to the other. */
 const LIMB_SHADES = [0.84, 0.94, 1.02, 1.05, 1.03, 0.97, 0.9, 0.82];
 
-/** Returns a limb in the median color of `photo` under `mask`. Its first row is flat, to join the torso. */
-function createLimbTexture(photo: RgbaImage, mask: Mask): RgbaImage {
-  const offsets: number[] = [];
-  for (let index = 0; index < mask.data.length; index += SAMPLE_STRIDE) {
-    if (mask.data[index]! > 0) offsets.push(index * 4);
-  }
+/** Returns a limb in the median color of the pixels with `label`. Its first row is flat, to join the torso. */
+export function createLimbTexture({ photo, body: { labelMap } }: Canvas, label: Label): RgbaImage {
+  const offsets = samplePixels(labelMap, label).map((index) => index * 4);
   const color = NEUTRAL_COLOR.map((neutral, channel) =>
     offsets.length > 0 ? findMedian(offsets.map((offset) => photo.data[offset + channel]!)) : neutral,
   );
@@ -50,10 +56,6 @@ function drawLimbs(canvas: Canvas, texture: RgbaImage, targets: Surface[], clip:
   );
 }
 
-function createSkinTexture({ photo, body }: Canvas): RgbaImage {
-  return createLimbTexture(photo, selectLabels(body.labelMap, ['skin']));
-}
-
 function createNeck({ face, neckX, shoulder, height }: Body): Surface {
   const [top, bottom] = [shoulder - 0.07 * height, shoulder + 0.02 * height];
   const getSpan: Profile = (y) =>
@@ -70,16 +72,16 @@ function createBareArm({ body }: Canvas, arm: Arm): Surface {
 }
 
 /** Paints the arms that end in a visible hand over the body, where `clip` covers them. */
-export function drawVisibleArms(canvas: Canvas, clip: Mask): Promise<void> {
+export function drawVisibleArms(canvas: Canvas, skinTexture: RgbaImage, clip: Mask): Promise<void> {
   const { arms, shoulder, height } = canvas.body;
   const surfaces = arms.filter(({ isHandVisible }) => isHandVisible).map((arm) => createBareArm(canvas, arm));
   // Fading in below the shoulder avoids a seam against the chest.
-  const data = clip.data.slice();
+  const data = new Uint8Array(clip.data);
   for (let y = 0; y < Math.min(clip.height, shoulder + 0.1 * height); y++) {
     const opacity = smoothStep(shoulder + 0.06 * height, shoulder + 0.1 * height, y);
     for (let index = y * clip.width; index < (y + 1) * clip.width; index++) data[index]! *= opacity;
   }
-  return drawLimbs(canvas, createSkinTexture(canvas), surfaces, { ...clip, data });
+  return drawLimbs(canvas, skinTexture, surfaces, { ...clip, data });
 }
 
 /**
@@ -87,24 +89,30 @@ export function drawVisibleArms(canvas: Canvas, clip: Mask): Promise<void> {
  * shows around the new ones. The legs are bare, or else continue the color of the worn bottom.
  * Resolves to the area that changed.
  */
-export async function drawBaseLayer(canvas: Canvas, replaced: Mask, areLegsBare: boolean): Promise<Mask> {
+export async function drawBaseLayer(
+  canvas: Canvas,
+  skinTexture: RgbaImage,
+  replaced: Mask,
+  areLegsBare: boolean,
+): Promise<Mask> {
   const { photo, body } = canvas;
   const { height, shoulder, waist, hip, labelMap } = body;
-  const worn = selectLabels(labelMap, ['top', 'bottom', 'dress', 'outerwear', 'shoes', 'legwear', 'hair']);
+  const [grown, background] = await Promise.all([
+    growMask(replaced, ERASURE_MARGIN * height),
+    selectSurroundings(body.matte, 1.2 * ERASURE_MARGIN * height),
+  ]);
   const erased = filterMask(
-    await growMask(replaced, ERASURE_MARGIN * height),
-    (_x, _y, index) => worn.data[index]! <= replaced.data[index]!,
+    grown,
+    (_x, _y, index) => replaced.data[index]! > 0 || !KEPT_LABELS.includes(labelMap.data[index]!),
   );
-  const background = await invertMask(await growMask(body.matte, 1.2 * ERASURE_MARGIN * height));
   copyPixels(canvas, inpaintRows(photo, background, 0.01 * height), erased);
 
-  const skinTexture = createSkinTexture(canvas);
   const neck = createNeck(body);
   const chest = createFrontSurface(body.torso.profile, shoulder, hip, 0.03 * height);
   const arms = body.arms.map((arm) => createBareArm(canvas, arm));
   await drawLimbs(canvas, skinTexture, [neck, ...arms, chest], erased);
 
-  const legTexture = areLegsBare ? skinTexture : createLimbTexture(photo, selectLabels(labelMap, ['bottom']));
+  const legTexture = areLegsBare ? skinTexture : createLimbTexture(canvas, 'bottom');
   const legs = body.legs.map(({ profile, bareProfile }) =>
     createProfileSurface(areLegsBare ? bareProfile : profile, waist, body.floor - 0.01 * height),
   );

@@ -1,10 +1,11 @@
 import { type LabelMap, selectLabels } from '../../analysis/fullBody/labelMap.ts';
 import type { ParsedPerson } from '../../analysis/fullBody/personParsing.ts';
 import { findMaskBounds, type Mask, type PixelRectangle } from '../../analysis/pixels.ts';
-import { type Arm, estimateArm, findArmSkin, selectHands } from './arms.ts';
+import { type Arm, estimateArm, findArmSkin, isPastWrist } from './arms.ts';
 import { clampValue, findMedian, getCenter, sampleRange, SIDES } from './geometry.ts';
 import { estimateLeg, type Leg } from './legs.ts';
-import { filterMask, findRuns, uniteMasks } from './maskRows.ts';
+import { findRuns } from './maskRows.ts';
+import { filterLabels, filterMask } from './maskSelection.ts';
 import { createPhotoLabelMap } from './photoLabelMap.ts';
 import { estimateLevels, estimateTorso, type Levels, type Torso } from './torso.ts';
 
@@ -40,7 +41,7 @@ function estimateFace(skin: Mask, levels: Levels, torso: Torso): PixelRectangle 
 
 /** Returns the skin around an object held in front of the chest or face, as in a mirror photo. */
 function selectPhoneHand(labelMap: LabelMap, skin: Mask, { height, waist }: Levels): Mask {
-  const phone = findMaskBounds(filterMask(selectLabels(labelMap, ['background']), (_, y) => y < waist));
+  const phone = findMaskBounds(filterLabels(labelMap, ['background'], (_, y) => y < waist));
   const isPhone = phone !== null && Math.max(phone.width, phone.height) < MAX_PHONE_SIZE * height;
   return filterMask(
     skin,
@@ -84,6 +85,11 @@ export function estimateBody(person: ParsedPerson): Body {
     arms,
     legs: SIDES.map((side) => estimateLeg(trunk, covering, levels, torso, side)),
     armSkin: armSkin.mask,
-    hands: uniteMasks(phoneHand, selectHands(armSkin.mask, arms, levels.height)),
+    hands: filterMask(
+      skin,
+      (x, y, index) =>
+        phoneHand.data[index]! > 0 ||
+        (armSkin.mask.data[index]! > 0 && arms.some((arm) => isPastWrist(arm, { x, y }, levels.height))),
+    ),
   };
 }

@@ -3,14 +3,9 @@ import type { HumanParser } from '../../analysis/fullBody/humanParser.ts';
 import { type ParsedPerson, parsePerson } from '../../analysis/fullBody/personParsing.ts';
 import type { RgbaImage } from '../../analysis/garmentAnalyzer.ts';
 import type { MatteModel } from '../../analysis/matteModel.ts';
-import {
-  openMask,
-  openRgbaImage,
-  type PixelRectangle,
-  readMask,
-  readRgbaImage,
-} from '../../analysis/pixels.ts';
+import { openRgbaImage, type PixelRectangle, readRgbaImage } from '../../analysis/pixels.ts';
 import type { TryOnGarment, TryOnRenderer } from '../tryOnRenderer.ts';
+import { cropImage, cropMask, pasteImage } from './areas.ts';
 import { estimateBody } from './body.ts';
 import { loadFabric } from './fabric.ts';
 import { drawOutfit } from './layering.ts';
@@ -63,13 +58,16 @@ export function createCompositingRenderer(matteModel: MatteModel, humanParser: H
       if (!person) return null;
 
       const area = findWorkArea(person);
-      const matte = await readMask(openMask(person.matte).extract(area));
+      const matte = cropMask(person.matte, area);
       const bounds = { ...person.bounds, left: person.bounds.left - area.left };
-      const areaPhoto = await readRgbaImage(openRgbaImage(photo).extract(area));
-      const { data, width, height } = await dressPerson(areaPhoto, { ...person, matte, bounds }, garments);
+      pasteImage(
+        photo,
+        await dressPerson(cropImage(photo, area), { ...person, matte, bounds }, garments),
+        area,
+      );
       return openRgbaImage(photo)
-        .composite([{ input: data, raw: { width, height, channels: 4 }, left: area.left, top: area.top }])
-        .jpeg({ quality: JPEG_QUALITY })
+        .removeAlpha()
+        .jpeg({ quality: JPEG_QUALITY, optimizeCoding: false })
         .toBuffer();
     },
   };

@@ -5,7 +5,7 @@ import { removeSmallComponents } from '../../analysis/connectedComponents.ts';
 import { extractAlpha, type Mask, readRgbaImage } from '../../analysis/pixels.ts';
 import type { TryOnGarment } from '../tryOnRenderer.ts';
 import { inpaintRows } from './inpainting.ts';
-import { growMask, invertMask } from './maskFilters.ts';
+import { shrinkMask } from './maskFilters.ts';
 
 /** In fractions of the cutout's width. Its rim is tinted by the surface that it was photographed on. */
 const RIM_WIDTH = 0.012;
@@ -29,6 +29,6 @@ export async function loadFabric(
   );
   if (!cutout) return null;
   const mask = extractAlpha(cutout);
-  const interior = await invertMask(await growMask(await invertMask(mask), cutout.width * RIM_WIDTH));
+  const interior = await shrinkMask(mask, cutout.width * RIM_WIDTH);
   return { ...garment, mask, texture: inpaintRows(cutout, interior, cutout.width * MIN_RUN_WIDTH) };
 }

@@ -64,7 +64,7 @@ export function halveSpan(span: Span, side: Side): Span {
 }
 
 export function findMedian(values: number[]): number {
-  return values.toSorted((first, second) => first - second)[values.length >> 1] ?? 0;
+  return new Float64Array(values).sort()[values.length >> 1] ?? 0;
 }
 
 export function findMedianSpan(spans: (Span | undefined)[]): Span | undefined {

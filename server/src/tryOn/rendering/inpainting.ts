@@ -9,20 +9,18 @@ function reflectIntoRun(run: Span, distance: number): number {
   return run.left + Math.min(phase, 2 * getWidth(run) - 1 - phase);
 }
 
-function fillRow(row: Buffer, runs: Span[]): void {
-  for (let gap = 0; gap <= runs.length; gap++) {
-    const [before, after] = [runs[gap - 1], runs[gap]];
-    const start = before?.right ?? 0;
-    const end = after?.left ?? row.length / 4;
-    for (let x = start; x < end; x++) {
-      const fromBefore = before && reflectIntoRun(before, x - before.left);
-      const fromAfter = after && reflectIntoRun(after, end - 1 - x);
-      const weight = smoothStep(0.3, 0.7, (x - start) / (end - start));
-      for (let channel = 0; channel < 3; channel++) {
-        const first = row[(fromBefore ?? fromAfter ?? x) * 4 + channel]!;
-        const second = row[(fromAfter ?? fromBefore ?? x) * 4 + channel]!;
-        row[x * 4 + channel] = interpolateLinear(first, second, weight);
-      }
+/** Fills the pixels of `row` from the end of `before` to the start of `after`. A missing run is the row's end. */
+function fillGap(row: Buffer, before: Span | undefined, after: Span | undefined): void {
+  const start = before?.right ?? 0;
+  const end = after?.left ?? row.length / 4;
+  for (let x = start; x < end; x++) {
+    const fromBefore = before && reflectIntoRun(before, x - before.left);
+    const fromAfter = after && reflectIntoRun(after, end - 1 - x);
+    const first = (fromBefore ?? fromAfter ?? x) * 4;
+    const second = (fromAfter ?? fromBefore ?? x) * 4;
+    const weight = first === second ? 0 : smoothStep(0.3, 0.7, (x - start) / (end - start));
+    for (let channel = 0; channel < 3; channel++) {
+      row[x * 4 + channel] = interpolateLinear(row[first + channel]!, row[second + channel]!, weight);
     }
   }
 }
@@ -37,17 +35,17 @@ export function inpaintRows(image: RgbaImage, known: Mask, minRunWidth: number):
   const filledRows: number[] = [];
   const emptyRows: number[] = [];
   for (let y = 0; y < image.height; y++) {
-    const runs = findRuns(known, y).filter((run) => getWidth(run) >= minRunWidth);
-    fillRow(
-      getRow(y),
-      runs.toSorted((first, second) => first.left - second.left),
-    );
+    const runs = findRuns(known, y)
+      .filter((run) => getWidth(run) >= minRunWidth)
+      .sort((first, second) => first.left - second.left);
+    const row = getRow(y);
+    for (let gap = 0; gap <= runs.length; gap++) fillGap(row, runs[gap - 1], runs[gap]);
     (runs.length > 0 ? filledRows : emptyRows).push(y);
   }
   for (const y of emptyRows) {
     const source = getRow(filledRows.find((filledRow) => filledRow > y) ?? filledRows.at(-1) ?? y);
     const row = getRow(y);
-    for (let offset = 0; offset < row.length; offset += 4) source.copy(row, offset, offset, offset + 3);
+    for (let offset = 0; offset < row.length; offset++) if (offset % 4 !== 3) row[offset] = source[offset]!;
   }
   return { ...image, data };
 }

@@ -8,10 +8,9 @@ export function findRuns({ data, width, height }: Mask, y: number): Span[] {
   const rowStart = clampValue(Math.round(y), 0, height - 1) * width;
   const runs: Span[] = [];
   for (let x = 0; x < width; x++) {
-    if (data[rowStart + x]! < MIN_COVERAGE) continue;
-    const previous = runs.at(-1);
-    if (previous?.right === x) previous.right++;
-    else runs.push({ left: x, right: x + 1 });
+    const left = x;
+    while (x < width && data[rowStart + x]! >= MIN_COVERAGE) x++;
+    if (x > left) runs.push({ left, right: x });
   }
   return runs.sort((first, second) => getWidth(second) - getWidth(first));
 }
@@ -35,25 +34,4 @@ export function measureExtent(mask: Mask, y: number): number {
 export function findFirstWideRow(mask: Mask, top: number, bottom: number, minWidth: number): number {
   for (let y = top; y < bottom; y++) if (measureExtent(mask, y) >= minWidth) return y;
   return bottom;
-}
-
-/** Returns the part of `mask` where `isKept` holds. */
-export function filterMask(mask: Mask, isKept: (x: number, y: number, index: number) => boolean): Mask {
-  const data = new Uint8Array(mask.data.length);
-  const { data: coverage, width, height } = mask;
-  for (let y = 0, index = 0; y < height; y++) {
-    for (let x = 0; x < width; x++, index++) {
-      if (coverage[index] !== 0 && isKept(x, y, index)) data[index] = coverage[index]!;
-    }
-  }
-  return { ...mask, data };
-}
-
-export function uniteMasks(first: Mask, ...others: Mask[]): Mask {
-  const data = Uint8Array.from(first.data);
-  for (const other of others) {
-    for (let index = 0; index < data.length; index++)
-      data[index] = Math.max(data[index]!, other.data[index]!);
-  }
-  return { ...first, data };
 }

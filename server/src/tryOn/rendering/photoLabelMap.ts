@@ -1,5 +1,5 @@
-import { findConnectedComponents } from '../../analysis/connectedComponents.ts';
-import { type LabelMap, OUTSIDE_MATTE, selectLabels } from '../../analysis/fullBody/labelMap.ts';
+import { findRegions } from '../../analysis/connectedComponents.ts';
+import { type LabelMap, OUTSIDE_MATTE } from '../../analysis/fullBody/labelMap.ts';
 import { LABEL, type Label } from '../../analysis/fullBody/labels.ts';
 import { labelOutfit } from '../../analysis/fullBody/outfitLabels.ts';
 import type { ParsedPerson } from '../../analysis/fullBody/personParsing.ts';
@@ -16,12 +16,10 @@ const MIN_AREA_FRACTIONS: [Label, number][] = [
 /** Relabels specks as `accessory`, which is replaced along with the clothes around it. */
 function removeSpecks(labelMap: LabelMap): void {
   for (const [label, minAreaFraction] of MIN_AREA_FRACTIONS) {
-    const { componentIndices, areas } = findConnectedComponents(selectLabels(labelMap, [label]), 1);
-    componentIndices.forEach((component, pixel) => {
-      if (component >= 0 && areas[component]! < minAreaFraction * labelMap.data.length) {
-        labelMap.data[pixel] = LABEL.accessory;
-      }
-    });
+    for (const { runs, area } of findRegions(labelMap, LABEL[label], LABEL[label])) {
+      if (area >= minAreaFraction * labelMap.data.length) continue;
+      for (const { start, end } of runs) labelMap.data.fill(LABEL.accessory, start, end);
+    }
   }
 }
 
@@ -31,12 +29,14 @@ export function createPhotoLabelMap(person: ParsedPerson): LabelMap {
   const labelMap = labelOutfit(person);
   removeSpecks(labelMap);
   const data = new Uint8Array(matte.data.length).fill(OUTSIDE_MATTE);
+  const columns = Int32Array.from({ length: bounds.width }, (_, x) =>
+    Math.floor(((x + 0.5) * labelMap.width) / bounds.width),
+  );
   for (let y = 0; y < bounds.height; y++) {
-    const rowStart = Math.floor(((y + 0.5) * labelMap.height) / bounds.height) * labelMap.width;
-    for (let x = 0; x < bounds.width; x++) {
-      const column = Math.floor(((x + 0.5) * labelMap.width) / bounds.width);
-      data[(bounds.top + y) * matte.width + bounds.left + x] = labelMap.data[rowStart + column]!;
-    }
+    const sourceStart = Math.floor(((y + 0.5) * labelMap.height) / bounds.height) * labelMap.width;
+    const targetStart = (bounds.top + y) * matte.width + bounds.left;
+    for (let x = 0; x < columns.length; x++)
+      data[targetStart + x] = labelMap.data[sourceStart + columns[x]!]!;
   }
   return { ...matte, data };
 }

@@ -1,9 +1,9 @@
-import { countPixels, selectLabels } from '../../analysis/fullBody/labelMap.ts';
+import { countPixels } from '../../analysis/fullBody/labelMap.ts';
 import { LABEL, type Label } from '../../analysis/fullBody/labels.ts';
 import type { Mask } from '../../analysis/pixels.ts';
 import type { Category } from '../../items/vocabulary.ts';
 import type { Body } from './body.ts';
-import { filterMask, uniteMasks } from './maskRows.ts';
+import { filterLabels } from './maskSelection.ts';
 
 export const UPPER_LABELS: Label[] = ['top', 'dress', 'outerwear', 'scarf', 'accessory', 'belt'];
 /** The area, in squared standing heights, from which the person counts as wearing a label. */
@@ -28,19 +28,17 @@ export function selectReplacedClothes(body: Body, categories: Set<Category>): Ma
   const replacesSkirt = replacesLower || (replacesSleeves && isWearing(body, 'bottom'));
   // New outerwear alone hangs open over the person's own top.
   const keepsFront = !replacesTop && !isWearing(body, 'outerwear');
+  const replacesShoes = categories.has('shoes');
 
-  const upper = filterMask(selectLabels(labelMap, UPPER_LABELS), (x, y, index) => {
+  return filterLabels(labelMap, [...UPPER_LABELS, 'bottom', 'legwear', 'shoes'], (x, y, index) => {
     const label = labelMap.data[index];
+    if (label === LABEL.bottom || label === LABEL.legwear) return replacesLower;
+    // New shoes cover the feet, so only the shaft of a boot has to go.
+    if (label === LABEL.shoes) return replacesShoes && y < ankle;
     if (label === LABEL.accessory && y > body.knee) return replacesLower && y < ankle - 0.02 * height;
     const skirtTop = replacesLower && label === LABEL.dress ? waist + 0.01 * height : hip - 0.02 * height;
     const isSkirt = y > skirtTop && !isNearWrist(body, x, y);
     if (isSkirt && label !== LABEL.top) return replacesSkirt;
     return replacesSleeves && !(keepsFront && Math.abs(x - neckX) < 0.07 * height);
   });
-  const lower = selectLabels(labelMap, replacesLower ? ['bottom', 'legwear'] : []);
-  const bootShafts = filterMask(
-    selectLabels(labelMap, categories.has('shoes') ? ['shoes'] : []),
-    (_, y) => y < ankle,
-  );
-  return uniteMasks(upper, lower, bootShafts);
 }

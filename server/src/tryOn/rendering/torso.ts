@@ -43,8 +43,9 @@ const MIN_SHOULDER_WIDTH = 0.125;
 function estimateStandingHeight(labelMap: LabelMap, bounds: PixelRectangle): number {
   const bottom = bounds.top + bounds.height;
   const isCutOff = bottom >= labelMap.height - 2;
+  if (!isCutOff) return bounds.height;
   const shoeBounds = findMaskBounds(selectLabels(labelMap, ['shoes']));
-  if (!isCutOff || (shoeBounds && shoeBounds.height > bounds.height * 0.04)) return bounds.height;
+  if (shoeBounds && shoeBounds.height > bounds.height * 0.04) return bounds.height;
   const clothes = selectLabels(labelMap, ['top', 'dress', 'outerwear']);
   const shoulder = findFirstWideRow(clothes, bounds.top, bottom, bounds.width * 0.4);
   return clampValue((shoulder - bounds.top) / HEAD_AND_NECK_HEIGHT, bounds.height, bounds.height * 2.5);

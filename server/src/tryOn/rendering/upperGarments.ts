@@ -5,10 +5,10 @@ import type { Fabric } from './fabric.ts';
 import {
   clampValue,
   createProfileSurface,
+  createSpan,
   getCenter,
   getWidth,
   interpolateLinear,
-  type Point,
   type Profile,
   smoothStep,
   type Surface,
@@ -22,6 +22,7 @@ import type { Panel } from './warping.ts';
 const FLAT_CHEST_WIDTH = 0.235;
 const SHOULDER_DROP = 0.03;
 const NECK_RADIUS = 0.031;
+const NECK_DEPTH = 0.036;
 const HEM_SAG = 0.008;
 const EASE = 0.004;
 const OUTERWEAR_EASE = 0.01;
@@ -67,8 +68,10 @@ function chooseHem(body: Body, { category, garmentType }: Fabric, pattern: Upper
   );
 }
 
-export function isInNeckOpening({ neckX, shoulder, height }: Body, { x, y }: Point): boolean {
-  return Math.hypot((x - neckX) / NECK_RADIUS, Math.max(0, y - shoulder + 0.01 * height) / 0.036) < height;
+export function isInNeckOpening({ neckX, shoulder, height }: Body, x: number, y: number): boolean {
+  const across = (x - neckX) / (NECK_RADIUS * height);
+  const down = Math.max(0, y - shoulder + 0.01 * height) / (NECK_DEPTH * height);
+  return across * across + down * down < 1;
 }
 
 function createFrontPanels(body: Body, fabric: Fabric, pattern: UpperPattern, isOpen: boolean): Panel[] {
@@ -93,19 +96,23 @@ function createFrontPanels(body: Body, fabric: Fabric, pattern: UpperPattern, is
     HEM_SAG * height,
   );
 
-  const getOpacity = (point: Point, textureOpacity: number): number => {
-    if (isInNeckOpening(body, point)) return 0;
+  // One entry per row of the photo, so that a pixel costs only a lookup.
+  const frontGaps = Array.from({ length: isOpen ? body.matte.height : 0 }, (_, row) => {
+    const y = row + 0.5;
+    const center = interpolateLinear(body.neckX, getCenter(profile(y)), smoothStep(shoulder, waist, y));
+    return createSpan(
+      center,
+      OPEN_FRONT_RADIUS * height * interpolateLinear(1, 1.35, smoothStep(waist, hem, y)),
+    );
+  });
+  const getOpacity = (x: number, y: number, textureOpacity: number): number => {
+    if (isInNeckOpening(body, x, y)) return 0;
     if (isOpen) {
-      const center = interpolateLinear(
-        body.neckX,
-        getCenter(profile(point.y)),
-        smoothStep(shoulder, waist, point.y),
-      );
-      const radius = OPEN_FRONT_RADIUS * height * interpolateLinear(1, 1.35, smoothStep(waist, hem, point.y));
-      return Math.abs(point.x - center) < radius ? 0 : 1;
+      const { left, right } = frontGaps[Math.floor(y)]!;
+      return left < x && x < right ? 0 : 1;
     }
     // Straps and armholes keep the cutout's own shape.
-    return isSleeveless && point.y < shoulder + 0.13 * height ? textureOpacity : 1;
+    return isSleeveless && y < shoulder + 0.13 * height ? textureOpacity : 1;
   };
   return [{ source, target, getOpacity }];
 }
