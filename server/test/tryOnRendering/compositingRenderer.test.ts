@@ -10,6 +10,7 @@ import {
   createFakeMatteModel,
   drawEmptyPhoto,
   drawFigurePhoto,
+  drawShape,
   FIGURE_COLORS,
   FIGURE_WIDTH,
   findNearestColor,
@@ -120,6 +121,22 @@ describe('the compositing renderer', () => {
     const colors = await renderColors(garments, await drawFigurePhoto(LONG_COAT));
 
     expect(colors.besideKnee).toBe('background');
+  });
+
+  it('paints a hand where the replaced sleeve hid it', async () => {
+    const photo = await drawFigurePhoto(drawShape('top', 'M82 290h24v50h-24z'));
+
+    const colors = await renderColors([await createGarment('sweater', 'green')], photo);
+
+    expect(colors.hand).toBe('skin');
+  });
+
+  it('paints no hand at the end of a sleeve that stays', async () => {
+    const photo = await drawFigurePhoto(drawShape('bottom', 'M78 262h28v80h-28z'));
+
+    const colors = await renderColors([await createGarment('jeans', 'green', TROUSER_SHAPE)], photo);
+
+    expect(colors.hand).not.toBe('skin');
   });
 
   it('puts shoes on the feet', async () => {

@@ -7,6 +7,7 @@ import {
   getEdge,
   interpolateLinear,
   interpolatePoints,
+  interpolateSteps,
   measureDistance,
   type Point,
   sampleRange,
@@ -23,6 +24,8 @@ const UPPER_ARM_RADIUS = 0.027;
 const WRIST_RADIUS = 0.015;
 const HAND_LENGTH = 0.08;
 const MIN_HAND_SIZE = 0.02;
+/** Half the width of a relaxed hand at even steps from the wrist to the fingertips. */
+const HAND_RADII = [0.014, 0.014, 0.016, 0.019, 0.02, 0.02, 0.019, 0.018, 0.016, 0.013, 0.006];
 
 export type Arm = { side: Side; shoulder: Point; elbow: Point; wrist: Point; isHandVisible: boolean };
 
@@ -152,6 +155,14 @@ export function createArmSurface(arm: Arm, height: number, length: number, ease:
       y: center.y - Math.cos(angle) * offset,
     };
   };
+}
+
+/** Returns a plain hand that hangs from the wrist. */
+export function createHandSurface({ wrist, side }: Arm, height: number): Surface {
+  return (u, v) => ({
+    x: wrist.x + (1 - 2 * u) * side * interpolateSteps(HAND_RADII, v) * height,
+    y: wrist.y + interpolateLinear(-0.01, HAND_LENGTH, v) * height,
+  });
 }
 
 export function isPastWrist({ elbow, wrist, isHandVisible }: Arm, point: Point, height: number): boolean {

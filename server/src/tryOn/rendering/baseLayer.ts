@@ -1,14 +1,15 @@
 import { LABEL, type Label } from '../../analysis/fullBody/labels.ts';
 import type { RgbaImage } from '../../analysis/garmentAnalyzer.ts';
 import type { Mask } from '../../analysis/pixels.ts';
-import { type Arm, createArmSurface } from './arms.ts';
+import { type Arm, createArmSurface, createHandSurface } from './arms.ts';
 import type { Body } from './body.ts';
 import { type Canvas, copyPixels, drawPanels } from './canvas.ts';
 import {
   createProfileSurface,
   createSpan,
-  findMedian,
+  findQuantile,
   interpolateLinear,
+  type Point,
   type Profile,
   smoothStep,
   type Surface,
@@ -32,21 +33,28 @@ const KEPT_LABELS: number[] = [
 ];
 /** For a person who shows no skin, or no bottom. */
 const NEUTRAL_COLOR = [120, 115, 112];
+/** A limb gets its shadows when it is drawn, so it starts from a lit color instead of the median. */
+const LIT_QUANTILE = 0.7;
 /** The light across a round limb, from one edge to the other. */
 const LIMB_SHADES = [0.84, 0.94, 1.02, 1.05, 1.03, 0.97, 0.9, 0.82];
 
-/** Returns a limb in the median color of the pixels with `label`. Its first row is flat, to join the torso. */
+/** Returns a limb in the color of the pixels with `label`. Its first row is flat, to join the torso. */
 export function createLimbTexture({ photo, body: { labelMap } }: Canvas, label: Label): RgbaImage {
   const offsets = samplePixels(labelMap, label).map((index) => index * 4);
   const color = NEUTRAL_COLOR.map((neutral, channel) =>
-    offsets.length > 0 ? findMedian(offsets.map((offset) => photo.data[offset + channel]!)) : neutral,
+    offsets.length > 0
+      ? findQuantile(
+          offsets.map((offset) => photo.data[offset + channel]!),
+          LIT_QUANTILE,
+        )
+      : neutral,
   );
   const shades = [...LIMB_SHADES.map(() => 1), ...LIMB_SHADES];
   const pixels = shades.flatMap((shade) => [...color.map((value) => Math.min(255, value * shade)), 255]);
   return { data: Buffer.from(pixels), width: LIMB_SHADES.length, height: 2 };
 }
 
-function drawLimbs(canvas: Canvas, texture: RgbaImage, targets: Surface[], clip: Mask): Promise<void> {
+function drawLimbs(canvas: Canvas, texture: RgbaImage, targets: Surface[], clip?: Mask): Promise<void> {
   const source: Surface = (u, v) => ({ x: u * texture.width, y: 3 * v });
   return drawPanels(
     { ...canvas, shading: null },
@@ -67,8 +75,16 @@ function createNeck({ face, neckX, shoulder, height }: Body): Surface {
 }
 
 function createBareArm({ body }: Canvas, arm: Arm): Surface {
-  // An arm whose hand is hidden runs on behind the hip.
-  return createArmSurface(arm, body.height, arm.isHandVisible ? 1.04 : 1.2, -0.001);
+  return createArmSurface(arm, body.height, 1.04, -0.001);
+}
+
+/** A hand that was in a pocket or a sleeve of the erased clothes is painted, so that its arm has an end. */
+function createMissingHands({ arms, height }: Body, erased: Mask): Surface[] {
+  const isErased = ({ x, y }: Point): boolean =>
+    Boolean(erased.data[Math.round(y) * erased.width + Math.round(x)]);
+  return arms
+    .filter(({ isHandVisible, elbow, wrist }) => !isHandVisible && isErased(elbow) && isErased(wrist))
+    .map((arm) => createHandSurface(arm, height));
 }
 
 /** Paints the arms that end in a visible hand over the body, where `clip` covers them. */
@@ -117,5 +133,6 @@ export async function drawBaseLayer(
     createProfileSurface(areLegsBare ? bareProfile : profile, waist, body.floor - 0.01 * height),
   );
   await drawLimbs(canvas, legTexture, legs, erased);
+  await drawLimbs(canvas, skinTexture, createMissingHands(body, erased));
   return erased;
 }

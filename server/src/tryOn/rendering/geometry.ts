@@ -21,6 +21,13 @@ export function interpolateLinear(start: number, end: number, fraction: number):
   return start + (end - start) * fraction;
 }
 
+/** Returns the value at `fraction` (0 to 1) of the way along evenly spaced `values`. */
+export function interpolateSteps(values: number[], fraction: number): number {
+  const position = clampValue(fraction, 0, 1) * (values.length - 1);
+  const index = Math.floor(position);
+  return interpolateLinear(values[index]!, values[Math.ceil(position)]!, position - index);
+}
+
 /** Rises smoothly from 0 at `start` to 1 at `end`. */
 export function smoothStep(start: number, end: number, value: number): number {
   const fraction = clampValue((value - start) / (end - start), 0, 1);
@@ -63,8 +70,13 @@ export function halveSpan(span: Span, side: Side): Span {
   return side < 0 ? { ...span, right: getCenter(span) } : { ...span, left: getCenter(span) };
 }
 
+/** `quantile` is from 0 up to, but not including, 1. */
+export function findQuantile(values: number[], quantile: number): number {
+  return new Float64Array(values).sort()[Math.floor(values.length * quantile)] ?? 0;
+}
+
 export function findMedian(values: number[]): number {
-  return new Float64Array(values).sort()[values.length >> 1] ?? 0;
+  return findQuantile(values, 0.5);
 }
 
 export function findMedianSpan(spans: (Span | undefined)[]): Span | undefined {

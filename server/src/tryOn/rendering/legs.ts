@@ -8,6 +8,7 @@ import {
   halveSpan,
   interpolateLinear,
   interpolateSpans,
+  interpolateSteps,
   type Profile,
   sampleRange,
   type Side,
@@ -27,9 +28,7 @@ const BARE_RADII = [0.048, 0.045, 0.039, 0.032, 0.031, 0.032, 0.026, 0.019, 0.01
 const MAX_LOOSENESS = 0.02;
 
 export function getBareLegRadius({ height, crotch, ankle }: Levels, y: number): number {
-  const position = clampValue((y - crotch) / (ankle - crotch), 0, 1) * (BARE_RADII.length - 1);
-  const index = Math.floor(position);
-  return height * interpolateLinear(BARE_RADII[index]!, BARE_RADII[Math.ceil(position)]!, position - index);
+  return height * interpolateSteps(BARE_RADII, (y - crotch) / (ankle - crotch));
 }
 
 /** Returns the leg's span in row `y`, or undefined when the row does not show the legs. */

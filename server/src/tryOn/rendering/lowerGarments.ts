@@ -16,7 +16,7 @@ import {
   widenProfile,
 } from './geometry.ts';
 import { getBareLegRadius } from './legs.ts';
-import { findExtent, findRuns, measureExtent } from './maskRows.ts';
+import { findExtent, findHemCornerRow, findRuns, measureExtent } from './maskRows.ts';
 import type { Panel } from './warping.ts';
 
 // In standing heights.
@@ -55,9 +55,11 @@ function fitSkirt(body: Body, fabric: Fabric): Panel[] {
   const outline = smoothProfile((y) => traceOutline(mask, y), 0.08 * mask.height, 0.85 * mask.height);
   const flare = (getWidth(outline(mask.height)) - getWidth(outline(0.3 * mask.height))) / (2 * mask.height);
   const drape = widenProfile(createDrapeProfile(body, hem, flare), EASE * height);
+  const sourceHem = SOURCE_BOTTOM * mask.height;
+  const cornerRow = findHemCornerRow(mask, sourceHem, getWidth(outline(sourceHem)));
   return [
     {
-      source: createProfileSurface(outline, SOURCE_TOP * mask.height, SOURCE_BOTTOM * mask.height),
+      source: createProfileSurface(outline, SOURCE_TOP * mask.height, cornerRow, sourceHem - cornerRow),
       target: createProfileSurface(drape, waist, hem, HEM_SAG * height),
     },
   ];

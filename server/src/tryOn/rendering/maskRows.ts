@@ -2,6 +2,8 @@ import type { Mask } from '../../analysis/pixels.ts';
 import { clampValue, getWidth, type Span } from './geometry.ts';
 
 const MIN_COVERAGE = 128;
+/** In fractions of a garment's length. */
+const MAX_HEM_CURVE = 0.1;
 
 /** Returns the covered intervals of row `y`, widest first. */
 export function findRuns({ data, width, height }: Mask, y: number): Span[] {
@@ -34,4 +36,12 @@ export function measureExtent(mask: Mask, y: number): number {
 export function findFirstWideRow(mask: Mask, top: number, bottom: number, minWidth: number): number {
   for (let y = top; y < bottom; y++) if (measureExtent(mask, y) >= minWidth) return y;
   return bottom;
+}
+
+/** Returns the row above `hem` where the corners of a curved hem end, for a garment that is `width` wide there. */
+export function findHemCornerRow(mask: Mask, hem: number, width: number): number {
+  const highestRow = (1 - MAX_HEM_CURVE) * hem;
+  let y = hem;
+  while (y > highestRow && measureExtent(mask, y) < 0.95 * width) y--;
+  return y;
 }

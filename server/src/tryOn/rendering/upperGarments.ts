@@ -14,6 +14,7 @@ import {
   type Surface,
   widenProfile,
 } from './geometry.ts';
+import { findHemCornerRow } from './maskRows.ts';
 import { createSleeveSource, measureUpperPattern, type UpperPattern } from './upperPattern.ts';
 import type { Panel } from './warping.ts';
 
@@ -82,11 +83,13 @@ function createFrontPanels(body: Body, fabric: Fabric, pattern: UpperPattern, is
   const profile = widenProfile(createDrapeProfile(body, hem, flare), ease * height);
   const isSleeveless = pattern.sleeves === 'none';
   const sourceDrop = isSleeveless ? 0.06 : 0.14;
+  const cornerRow = findHemCornerRow(fabric.mask, pattern.hem, getWidth(pattern.profile(pattern.hem)));
   const source = createFrontSurface(
     pattern.profile,
     pattern.shoulder,
-    pattern.hem,
+    cornerRow,
     sourceDrop * pattern.chestWidth,
+    pattern.hem - cornerRow,
   );
   const target = createFrontSurface(
     profile,
