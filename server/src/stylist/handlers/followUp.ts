@@ -14,7 +14,7 @@ import {
   describeColors,
   describeRotation,
   describeShortfall,
-  pickFreshReason,
+  selectUnusedReason,
 } from '../wording/outfitPhrases.ts';
 import { formatGarments, formatList, joinSentences } from '../wording/phrases.ts';
 import { createOutfitReply, createTextReply } from '../wording/replies.ts';
@@ -101,7 +101,7 @@ function presentChange(
   const added = plan.outfit.filter((garment) => !previousOutfit.includes(garment));
   const reason =
     added.length > 0 &&
-    pickFreshReason(conversation, describeRotation(added), describeColors(plan.outfit, added[0]));
+    selectUnusedReason(conversation, describeRotation(added), describeColors(plan.outfit, added[0]));
   const text = joinSentences(
     preface,
     describeChange(previousOutfit, plan),

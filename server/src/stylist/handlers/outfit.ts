@@ -12,7 +12,7 @@ import {
   describeShortfall,
   describeUnseasonable,
   describeWeatherAdvice,
-  pickFreshReason,
+  selectUnusedReason,
 } from '../wording/outfitPhrases.ts';
 import { formatGarments, joinSentences } from '../wording/phrases.ts';
 import { createOutfitReply, createTextReply } from '../wording/replies.ts';
@@ -50,7 +50,7 @@ export function presentOutfit(plan: PlannedOutfit, wardrobe: Wardrobe, preface?:
   }
   const reason =
     describeDressCode(plan) ??
-    pickFreshReason(wardrobe, describeRotation(plan.outfit), describeColors(plan.outfit));
+    selectUnusedReason(wardrobe, describeRotation(plan.outfit), describeColors(plan.outfit));
   return createOutfitReply(
     joinSentences(preface, introduceOutfit(plan, wardrobe), reason, shortfall),
     plan.outfit,

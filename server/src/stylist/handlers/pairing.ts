@@ -14,7 +14,7 @@ import {
   describeRotation,
   describeShortfall,
   describeUnseasonable,
-  pickFreshReason,
+  selectUnusedReason,
 } from '../wording/outfitPhrases.ts';
 import {
   formatGarment,
@@ -58,7 +58,7 @@ function presentPairing(plan: PlannedOutfit, conversation: Conversation, preface
     preface === undefined && describeColors([subject, ...(partners ?? [])], subject),
     describeUnseasonable(plan, conversation) ??
       describeDressCode(plan) ??
-      pickFreshReason(conversation, describeRotation(outfit)),
+      selectUnusedReason(conversation, describeRotation(outfit)),
     describeShortfall(plan, conversation),
   );
   return createOutfitReply(text, outfit);

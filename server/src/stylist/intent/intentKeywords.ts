@@ -43,7 +43,10 @@ export const TOPICS = createKeywordTable<Topic>([
     'how * (wash|clean|iron|fold|remove|shrink), stain (out|removal), dry clean, what size, my size, body (type|shape), hair, makeup, wear (to|in) (bed|sleep), pajamas',
     'care',
   ],
-  ['(is|are) * (in style|in fashion|trending|trendy|fashionable), (fashion|latest|current) trend', 'fashion'],
+  [
+    '(is|are) * (in style|in fashion|trendy|fashionable), (fashion|latest|current) trend(?! in my)',
+    'fashion',
+  ],
   [
     '(delete|rename|archive|upload|edit) * (item|photo|outfit|closet|account), how * add * (item|clothes|photo)',
     'editing',
@@ -91,7 +94,7 @@ export const SHOPPING = createKeywords(`
 export const GOING_SHOPPING = createKeywords('wear * (shop|shopping), (outfit|look) for shopping');
 
 export const TRENDS = createKeywords(`
-  trend, pattern, my style, style (am|do) i, analyze, analyse, analysis, summary, summarize, overview, breakdown, stats, statistic,
+  trend, trending in my, pattern, my style, style (am|do) i, analyze, analyse, analysis, summary, summarize, overview, breakdown, stats, statistic,
   insight, habit, aesthetic, palette, describe, (about|of|in|rate|review|is) my (closet|wardrobe|clothes)$, (closet|wardrobe) (say|look),
   (what|which) color * (have|own|wear|dominate|most|closet|wardrobe|mostly), (most common|main|dominant|favorite) color,
   too (much|many) of, kind of clothes, dresser, my taste, signature, uniform`);

@@ -26,7 +26,7 @@ const DATE_PATTERNS = [
   new RegExp(String.raw`\b${MONTH}(?: /| the)? ${DAY}${YEAR}\b`),
   new RegExp(String.raw`\b${DAY}(?: of)? ${MONTH}${YEAR}\b`),
 ];
-const DAY_OF_MONTH_PATTERN = /\bthe (?<day>\d{1,2})(?:st|nd|rd|th)(?= \/|$)/;
+const DAY_OF_MONTH_PATTERN = /\bon the (?<day>\d{1,2})(?:st|nd|rd|th)(?= \/|$)/;
 /** Any day of a month comes back within eight years, February 29 included. */
 const MAX_MONTH_DISTANCE = 8 * 12;
 
@@ -57,7 +57,7 @@ export function findNearestDate(
   return undefined;
 }
 
-/** Reads "dec 24", "24th of december 2026" and "the 24th". `direction` settles what the text leaves out. */
+/** Reads "dec 24", "24th of december 2026" and "on the 24th". `direction` settles what the text leaves out. */
 export function parseNamedDate(text: string, today: string, direction: 'past' | 'future'): Date | undefined {
   const groups = [...DATE_PATTERNS, DAY_OF_MONTH_PATTERN]
     .map((pattern) => pattern.exec(text)?.groups)

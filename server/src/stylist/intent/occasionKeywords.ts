@@ -79,8 +79,8 @@ export const EVENTS = createKeywordTable<Event>([
     { label: 'class', occasion: 'casual', formality: 1.5 },
   ],
   [
-    `at home, (stay|staying|stuck) (in|home|inside|indoors), home (all day|sick), sick day, around the house, couch, sofa, lounging,
-     night in$, not (leaving|going anywhere), lazy (day|morning|saturday|sunday|weekend)`,
+    `(?<!(left|forgot) [^/]*)at home, (stay|staying|stuck) (home|inside|indoors|in(?= /|$| to| all)), home (all day|sick),
+     sick day, around the house, couch, sofa, lounging, night in$, not (leaving the house|going anywhere)`,
     { label: 'a day at home', occasion: 'casual', formality: 0.6, isAtHome: true },
   ],
   [

@@ -89,8 +89,8 @@ export function describeDressCode({
   if (mismatch !== undefined) {
     const verb = mismatches.length > 1 ? 'are' : inflectForGarment(mismatch, 'is', 'are');
     const problem = mismatch.formality < event.formality ? 'casual' : 'dressy';
-    const excuse = requestedGarments.length > 0 ? '' : ', but it’s the closest this closet gets';
-    return `${formatGarments(mismatches)} ${verb} on the ${problem} side for ${event.label}${excuse}.`;
+    const qualifier = requestedGarments.length > 0 ? '' : ', but it’s the closest this closet gets';
+    return `${formatGarments(mismatches)} ${verb} on the ${problem} side for ${event.label}${qualifier}.`;
   }
   const taggedGarments = mainGarments.filter(({ occasions }) => occasions.includes(event.occasion));
   if (taggedGarments.length < 2) return undefined;
@@ -149,7 +149,7 @@ export function describeNoMatch({ phrase, term }: ItemReference, { garments }: W
 }
 
 /** The first of `reasons` that the stylist has not already given today. */
-export function pickFreshReason(
+export function selectUnusedReason(
   { messages, today }: Wardrobe,
   ...reasons: (string | undefined)[]
 ): string | undefined {

@@ -24,8 +24,8 @@ const ROUNDING_LIGHTS = Float32Array.from({ length: 256 }, (_, coverage) =>
 /** The result under construction. Drawing changes `image` in place. */
 export type Canvas = { image: RgbaImage; photo: RgbaImage; body: Body; shading: Mask | null };
 
-/** Warped cloth and its blurred coverages, all of the size of `area`. */
-type Cloth = { area: PixelRectangle; layer: RgbaImage; edge: Mask; depth: Mask };
+/** A warped texture and its blurred coverages, all of the size of `area`. */
+type WarpedLayer = { area: PixelRectangle; layer: RgbaImage; edge: Mask; depth: Mask };
 
 /** Copies `source` onto the canvas where `mask` covers it. `mask` spans `area`, by default the whole canvas. */
 export function copyPixels(
@@ -69,9 +69,9 @@ function findDrawnArea(
   return clipArea && intersectAreas(meshArea, clipArea);
 }
 
-function blendCloth(
+function blendLayer(
   { image, body, shading }: Canvas,
-  { area, layer, edge, depth }: Cloth,
+  { area, layer, edge, depth }: WarpedLayer,
   clip?: Mask,
 ): void {
   const [output, colors, depths, edges, matte] = [
@@ -125,5 +125,5 @@ export async function drawPanels(
     blurMask(alpha, ANTIALIASING_SIGMA),
     blurMask(alpha, roundingSigma),
   ]);
-  blendCloth(canvas, { area, layer, edge, depth }, clip);
+  blendLayer(canvas, { area, layer, edge, depth }, clip);
 }
