@@ -1,14 +1,7 @@
 import type { RgbaImage } from '../../analysis/garmentAnalyzer.ts';
 import type { PixelRectangle } from '../../analysis/pixels.ts';
 import { findPointBounds } from './areas.ts';
-import {
-  clampValue,
-  interpolateLinear,
-  interpolatePoints,
-  type Point,
-  sampleRange,
-  type Surface,
-} from './geometry.ts';
+import { clampValue, interpolatePoints, type Point, sampleRange, type Surface } from './geometry.ts';
 
 const MESH_COLUMN_COUNT = 11;
 const MESH_ROW_COUNT = 41;
