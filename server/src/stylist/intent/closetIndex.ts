@@ -40,5 +40,8 @@ export function hasNameWord(garment: Garment, word: string, index: ClosetIndex):
 }
 
 export function listGarmentsOfTypes(types: GarmentType[], index: ClosetIndex): Garment[] {
-  return [...new Set(types)].flatMap((type) => index.garmentsByType.get(type) ?? []);
+  // `concat` copies whole arrays, while `flatMap` adds one element at a time.
+  return new Array<Garment>().concat(
+    ...[...new Set(types)].map((type) => index.garmentsByType.get(type) ?? []),
+  );
 }
