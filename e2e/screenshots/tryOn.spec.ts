@@ -41,7 +41,7 @@ test('try-on', async ({ page, server, device }) => {
   await pressButton(page, /What to wear/);
   await pressButton(page, 'Pick items');
   await captureScreen(page, 'try-on-items');
-  await pressButton(page, 'Done');
+  await pressButton(page, /^Done/);
 
   await pressButton(page, 'Generate');
   await expect(page.getByRole('slider')).toBeVisible();

@@ -22,7 +22,8 @@ import { TryOnResultScreen } from '../screens/tryOn/TryOnResultScreen';
 import { TryOnScreen } from '../screens/tryOn/TryOnScreen';
 import { colors } from '../styles/colors';
 import type { StackParamList } from '../types/navigation';
-import { linking, NotificationLinkListener } from './linking';
+import { linking } from './linking';
+import { NotificationLinkListener } from './NotificationLinkListener';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackParamList>();

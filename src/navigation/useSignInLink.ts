@@ -5,8 +5,8 @@ import { useSession } from '../stores/useSession';
 
 export type SignInLink = {
   status: 'none' | 'verifying' | 'expired' | 'failed';
-  retry: () => void;
-  dismiss: () => void;
+  retryVerification: () => void;
+  clearStatus: () => void;
 };
 
 const SIGN_IN_URL_PATTERN = /\/sign-in\/?\?token=([\w-]+)/;
@@ -42,9 +42,9 @@ export function useSignInLink(): SignInLink {
 
   return {
     status: attempt?.status ?? 'none',
-    retry: () => {
+    retryVerification: () => {
       if (attempt) void verifyToken(attempt.token);
     },
-    dismiss: () => setAttempt(null),
+    clearStatus: () => setAttempt(null),
   };
 }

@@ -1,4 +1,4 @@
-import type { Color } from '../types/records';
+import type { Category, Color } from '../types/records';
 
 export const colors = {
   background: '#FBF9F5',
@@ -36,4 +36,15 @@ export const swatchColors: Record<Color, string> = {
   blue: '#4A7BBF',
   navy: '#22325A',
   purple: '#8060AE',
+};
+
+export const categoryColors: Record<Category, string> = {
+  top: colors.accent,
+  bottom: '#5E7F9E',
+  shoes: '#7D9B76',
+  outerwear: '#B9704F',
+  dress: '#C9A3B5',
+  bag: '#6F5B7B',
+  accessory: '#CDBB98',
+  other: '#9A9A98',
 };

@@ -7,8 +7,9 @@ import { playSuccessHaptic } from '../../services/haptics';
 import { useClosets, useRecordActions, useRecordMap } from '../../stores/recordHooks';
 import { useToast } from '../../stores/useToast';
 import { Button } from '../common/Button';
-import { ChoiceChips, OCCASION_CHOICES, SEASON_CHOICES } from '../common/ChoiceChips';
+import { ChoiceChips } from '../common/ChoiceChips';
 import { Field } from '../common/Field';
+import { SeasonOccasionFields } from '../common/SeasonOccasionFields';
 import { Sheet } from '../common/Sheet';
 import { TextField } from '../common/TextField';
 import { LabelChips } from './LabelChips';
@@ -72,20 +73,11 @@ function BulkEditForm({ itemIds, onClose, onApplied }: Omit<Props, 'isOpen'>): R
           onToggle={(labelId) => setEdit({ ...edit, labelIds: toggleValue(labelIds, labelId) })}
         />
       </Field>
-      <Field label="Seasons">
-        <ChoiceChips
-          choices={SEASON_CHOICES}
-          selectedValues={seasons}
-          onToggle={(season) => setEdit({ ...edit, seasons: toggleValue(seasons, season) })}
-        />
-      </Field>
-      <Field label="Occasions">
-        <ChoiceChips
-          choices={OCCASION_CHOICES}
-          selectedValues={occasions}
-          onToggle={(occasion) => setEdit({ ...edit, occasions: toggleValue(occasions, occasion) })}
-        />
-      </Field>
+      <SeasonOccasionFields
+        seasons={seasons}
+        occasions={occasions}
+        onChange={(change) => setEdit({ ...edit, ...change })}
+      />
       {closets.length > 1 && (
         <Field label="Closet">
           <ChoiceChips

@@ -12,8 +12,8 @@ import { COLOR_CHOICES, OCCASION_CHOICES, SEASON_CHOICES } from '../common/Choic
 import { FilterChip } from '../common/FilterChip';
 import { SearchField } from '../common/SearchField';
 import { CategoryPills } from './CategoryPills';
-import { useLabelChoices } from './LabelChips';
 import type { ItemSearch } from './useItemSearch';
+import { useLabelChoices } from './useLabelChoices';
 
 const CATEGORY_CHOICES = CATEGORIES.map((value) => ({ value, label: CATEGORY_PLURAL_NAMES[value] }));
 

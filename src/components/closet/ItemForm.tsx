@@ -6,10 +6,11 @@ import { useClosets } from '../../stores/recordHooks';
 import type { Category } from '../../types/records';
 import { CATEGORIES, GARMENT_TYPES_BY_CATEGORY } from '../../types/vocabulary';
 import { Chip } from '../common/Chip';
-import { ChoiceChips, OCCASION_CHOICES, SEASON_CHOICES } from '../common/ChoiceChips';
+import { ChoiceChips } from '../common/ChoiceChips';
 import { CurrencySheet } from '../common/CurrencySheet';
 import { DateField } from '../common/DateField';
 import { Field } from '../common/Field';
+import { SeasonOccasionFields } from '../common/SeasonOccasionFields';
 import { TextField } from '../common/TextField';
 import { ColorPicker } from './ColorPicker';
 import { LabelChips } from './LabelChips';
@@ -47,20 +48,7 @@ export function ItemForm({ editor: { draft, priceError, updateDraft } }: Props):
         />
       </Field>
       <ColorPicker selectedColors={draft.colors} onChange={(colors) => updateDraft({ colors })} />
-      <Field label="Seasons">
-        <ChoiceChips
-          choices={SEASON_CHOICES}
-          selectedValues={draft.seasons}
-          onToggle={(season) => updateDraft({ seasons: toggleValue(draft.seasons, season) })}
-        />
-      </Field>
-      <Field label="Occasions">
-        <ChoiceChips
-          choices={OCCASION_CHOICES}
-          selectedValues={draft.occasions}
-          onToggle={(occasion) => updateDraft({ occasions: toggleValue(draft.occasions, occasion) })}
-        />
-      </Field>
+      <SeasonOccasionFields seasons={draft.seasons} occasions={draft.occasions} onChange={updateDraft} />
       <Field label="Labels">
         <LabelChips
           selectedIds={draft.labelIds}

@@ -1,17 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { LIMITS } from '../../domain/limits';
 import { isSameName } from '../../domain/text';
-import { useRecordActions, useRecords } from '../../stores/recordHooks';
+import { useRecordActions } from '../../stores/recordHooks';
 import { Chip } from '../common/Chip';
-import { ChoiceChips, type Choice } from '../common/ChoiceChips';
+import { ChoiceChips } from '../common/ChoiceChips';
 import { Icon } from '../common/Icon';
 import { NameSheet } from '../common/NameSheet';
-
-export function useLabelChoices(): Choice<string>[] {
-  return useRecords('label')
-    .map(({ id, name }) => ({ value: id, label: name }))
-    .sort((first, second) => first.label.localeCompare(second.label));
-}
+import { useLabelChoices } from './useLabelChoices';
 
 type Props = { selectedIds: readonly string[]; onToggle: (labelId: string) => void };
 

@@ -5,15 +5,15 @@ import { useDeviceServices } from '../../stores/AppStoresContext';
 import { useToast } from '../../stores/useToast';
 import type { CollageLayout, Item } from '../../types/records';
 import { Button } from '../common/Button';
+import { GalleryDeniedSheet } from '../common/GalleryDeniedSheet';
 import { IconButton } from '../common/IconButton';
-import { Sheet } from '../common/Sheet';
 import { useCollageCapture } from './useCollageCapture';
 
 type Props = { title: string; items: Item[]; layout: CollageLayout };
 
 /** Save to device and Share image, for a BottomBar. */
 export function CollageExportButtons({ title, items, layout }: Props): ReactElement {
-  const { gallery, sharing, openSystemSettings } = useDeviceServices();
+  const { gallery, sharing } = useDeviceServices();
   const { showToast } = useToast();
   const { captureCollage, exportView } = useCollageCapture();
   const [isExporting, setIsExporting] = useState(false);
@@ -41,11 +41,6 @@ export function CollageExportButtons({ title, items, layout }: Props): ReactElem
     return sharing.shareFile(uri, { mimeType: 'image/png', title });
   }
 
-  function openSettings(): void {
-    setIsGalleryDenied(false);
-    void openSystemSettings();
-  }
-
   return (
     <>
       {exportView}
@@ -63,19 +58,17 @@ export function CollageExportButtons({ title, items, layout }: Props): ReactElem
         isDisabled={isExporting}
         onPress={() => void exportCollage(shareImage)}
       />
-      <Sheet
-        title="Hemline can’t save to your photos"
+      <GalleryDeniedSheet
         description="Allow it to add photos in your phone’s settings, or send the image somewhere else."
         isOpen={isGalleryDenied}
         onClose={() => setIsGalleryDenied(false)}
       >
-        <Button label="Open settings" onPress={openSettings} />
         <Button
           variant="neutral"
           label="Share image instead"
           onPress={() => void exportCollage(shareImage)}
         />
-      </Sheet>
+      </GalleryDeniedSheet>
     </>
   );
 }

@@ -9,7 +9,6 @@ type Props = {
   confirmLabel: string;
   cancelLabel?: string;
   isOpen: boolean;
-  isLoading?: boolean;
   /** The caller closes the sheet. */
   onConfirm: () => void;
   onClose: () => void;
@@ -18,13 +17,12 @@ type Props = {
 export function ConfirmSheet({
   confirmLabel,
   cancelLabel = 'Cancel',
-  isLoading,
   onConfirm,
   ...sheetProps
 }: Props): ReactElement {
   return (
     <Sheet {...sheetProps}>
-      <Button variant="danger" label={confirmLabel} isLoading={isLoading} onPress={onConfirm} />
+      <Button variant="danger" label={confirmLabel} onPress={onConfirm} />
       <Button variant="neutral" label={cancelLabel} onPress={sheetProps.onClose} />
     </Sheet>
   );

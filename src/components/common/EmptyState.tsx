@@ -8,8 +8,6 @@ import { Icon, type IconName } from './Icon';
 
 type Props = {
   icon: IconName;
-  /** Drawn on the two tilted tiles behind the main one. */
-  sideIcons?: [IconName, IconName];
   title: string;
   message: string;
   action?: { label: string; onPress: () => void; icon?: IconName };
@@ -17,25 +15,18 @@ type Props = {
 };
 
 /** Fills a screen that has no content, no matches or an error: an illustration, a sentence and an action. */
-export function EmptyState({
-  icon,
-  sideIcons = ['tshirt-crew-outline', 'shoe-sneaker'],
-  title,
-  message,
-  action,
-  children,
-}: Props): ReactElement {
+export function EmptyState({ icon, title, message, action, children }: Props): ReactElement {
   return (
     <ScrollView contentContainerStyle={styles.container} keyboardShouldPersistTaps="handled">
       <View style={styles.illustration}>
         <View style={[styles.sideTile, styles.leftTile]}>
-          <Icon name={sideIcons[0]} size={38} color="textSecondary" />
+          <Icon name="tshirt-crew-outline" size={38} color="textSecondary" />
         </View>
         <View style={styles.mainTile}>
           <Icon name={icon} size={50} />
         </View>
         <View style={[styles.sideTile, styles.rightTile]}>
-          <Icon name={sideIcons[1]} size={38} color="textSecondary" />
+          <Icon name="shoe-sneaker" size={38} color="textSecondary" />
         </View>
       </View>
       <AppText role="heading" variant="subtitle" isCentered>

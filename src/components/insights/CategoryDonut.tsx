@@ -1,28 +1,17 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { sumValues } from '../../domain/numbers';
 import type { Tally } from '../../domain/insights';
+import { sumValues } from '../../domain/numbers';
 import { CATEGORY_PLURAL_NAMES, formatCount } from '../../domain/vocabulary';
-import { colors } from '../../styles/colors';
-import { layoutStyles } from '../../styles/layoutStyles';
+import { categoryColors } from '../../styles/colors';
 import { radii, spacing } from '../../styles/metrics';
 import type { Category } from '../../types/records';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
+import { LegendEntry } from './LegendEntry';
 
 type Props = { categories: Tally<Category>[]; itemCount: number };
-
-const CATEGORY_COLORS: Record<Category, string> = {
-  top: colors.accent,
-  bottom: '#5E7F9E',
-  shoes: '#7D9B76',
-  outerwear: '#B9704F',
-  dress: '#C9A3B5',
-  bag: '#6F5B7B',
-  accessory: '#CDBB98',
-  other: '#9A9A98',
-};
 
 const DONUT_SIZE = 140;
 const RING_WIDTH = 21;
@@ -55,7 +44,7 @@ export function CategoryDonut({ categories, itemCount }: Props): ReactElement {
                 cy={CENTER}
                 r={RADIUS}
                 fill="none"
-                stroke={CATEGORY_COLORS[value]}
+                stroke={categoryColors[value]}
                 strokeWidth={RING_WIDTH}
                 strokeDasharray={[Math.max((lengths[index] ?? 0) - gap, 1), CIRCUMFERENCE]}
                 strokeDashoffset={-sumValues(lengths.slice(0, index))}
@@ -72,13 +61,12 @@ export function CategoryDonut({ categories, itemCount }: Props): ReactElement {
       </View>
       <View style={styles.legend}>
         {categories.map(({ value, count }) => (
-          <View key={value} style={layoutStyles.row}>
-            <View style={[styles.legendDot, { backgroundColor: CATEGORY_COLORS[value] }]} />
-            <AppText variant="caption" numberOfLines={1} style={layoutStyles.fill}>
-              {CATEGORY_PLURAL_NAMES[value]}
-            </AppText>
-            <AppText variant="captionStrong">{count.toLocaleString()}</AppText>
-          </View>
+          <LegendEntry
+            key={value}
+            swatch={<View style={[styles.legendDot, { backgroundColor: categoryColors[value] }]} />}
+            label={CATEGORY_PLURAL_NAMES[value]}
+            count={count}
+          />
         ))}
       </View>
     </Card>

@@ -3,12 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import type { Tally } from '../../domain/insights';
 import { formatTerm } from '../../domain/vocabulary';
 import { colors, swatchColors } from '../../styles/colors';
-import { layoutStyles } from '../../styles/layoutStyles';
 import { radii, spacing } from '../../styles/metrics';
 import type { Color } from '../../types/records';
-import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { ColorSwatch } from '../common/ColorSwatch';
+import { LegendEntry } from './LegendEntry';
 
 type Props = { tallies: Tally<Color>[] };
 
@@ -23,13 +22,13 @@ export function ColorBreakdown({ tallies }: Props): ReactElement {
       </View>
       <View style={styles.legend}>
         {tallies.map(({ value, count }) => (
-          <View key={value} style={[layoutStyles.row, styles.legendEntry]}>
-            <ColorSwatch color={value} size={14} />
-            <AppText variant="caption" numberOfLines={1} style={layoutStyles.fill}>
-              {formatTerm(value)}
-            </AppText>
-            <AppText variant="captionStrong">{count.toLocaleString()}</AppText>
-          </View>
+          <LegendEntry
+            key={value}
+            swatch={<ColorSwatch color={value} size={14} />}
+            label={formatTerm(value)}
+            count={count}
+            style={styles.legendEntry}
+          />
         ))}
       </View>
     </Card>

@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LIMITS } from '../../domain/limits';
-import { toggleValue } from '../../domain/lists';
 import { suggestOutfitName } from '../../domain/outfits';
 import { radii, spacing } from '../../styles/metrics';
 import { CollageThumbnail } from '../collage/CollageThumbnail';
 import { Button } from '../common/Button';
-import { ChoiceChips, OCCASION_CHOICES, SEASON_CHOICES } from '../common/ChoiceChips';
-import { Field } from '../common/Field';
 import { ScreenScrollView } from '../common/ScreenScrollView';
+import { SeasonOccasionFields } from '../common/SeasonOccasionFields';
 import { TextField } from '../common/TextField';
 import type { OutfitDraft } from './useOutfitDraft';
 
@@ -36,20 +34,7 @@ export function OutfitForm({ draft, onChangeItems }: Props): ReactElement {
         returnKeyType="done"
         onChangeText={(name) => updateFields({ name })}
       />
-      <Field label="Seasons">
-        <ChoiceChips
-          choices={SEASON_CHOICES}
-          selectedValues={fields.seasons}
-          onToggle={(season) => updateFields({ seasons: toggleValue(fields.seasons, season) })}
-        />
-      </Field>
-      <Field label="Occasions">
-        <ChoiceChips
-          choices={OCCASION_CHOICES}
-          selectedValues={fields.occasions}
-          onToggle={(occasion) => updateFields({ occasions: toggleValue(fields.occasions, occasion) })}
-        />
-      </Field>
+      <SeasonOccasionFields seasons={fields.seasons} occasions={fields.occasions} onChange={updateFields} />
     </ScreenScrollView>
   );
 }

@@ -19,10 +19,10 @@ const WINDOW_HEIGHT_FRACTION = 0.45;
 
 /** The top of Outfit Detail: the collage, the name and the tags. */
 export function OutfitOverview({ outfit, isIncomplete, isShared, onEdit }: Props): ReactElement {
-  const window = useWindowDimensions();
+  const { width: windowWidth, height: windowHeight } = useWindowDimensions();
   const collageWidth = Math.min(
-    window.height * WINDOW_HEIGHT_FRACTION * CANVAS_ASPECT_RATIO,
-    window.width - 2 * spacing.gutter,
+    windowHeight * WINDOW_HEIGHT_FRACTION * CANVAS_ASPECT_RATIO,
+    windowWidth - 2 * spacing.gutter,
   );
   const backgroundColor = outfit.collageLayout?.backgroundColor ?? COLLAGE_BACKGROUNDS[0].color;
   const tags = [formatTerms(outfit.occasions), formatSeasons(outfit.seasons)].filter(Boolean).join(' · ');

@@ -6,7 +6,7 @@ import type { ImageSize } from '../../services/api/apiClient';
 import { colors } from '../../styles/colors';
 import { radii } from '../../styles/metrics';
 import { Icon } from '../common/Icon';
-import { useCardPhotoSource } from './useCardStatus';
+import { useCardPhotoSource } from './useCardPhotoSource';
 
 type Props = { card: ReviewCard; size: ImageSize; style: StyleProp<ViewStyle>; children?: ReactNode };
 

@@ -6,7 +6,7 @@ import { AppText } from '../common/AppText';
 import { ProgressBar } from '../common/ProgressBar';
 import { Skeleton } from '../common/Skeleton';
 import { cardStyles } from './cardStyles';
-import { usePendingStatus } from './useCardStatus';
+import { usePendingStatus } from './usePendingStatus';
 
 type Props = { card: ReviewCard; processingTitle: string };
 

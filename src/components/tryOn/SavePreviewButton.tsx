@@ -5,7 +5,7 @@ import { useUserStores } from '../../stores/AppStoresContext';
 import { useToast } from '../../stores/useToast';
 import { layoutStyles } from '../../styles/layoutStyles';
 import { Button } from '../common/Button';
-import { Sheet } from '../common/Sheet';
+import { GalleryDeniedSheet } from '../common/GalleryDeniedSheet';
 
 type Props = { imageKey: string };
 
@@ -32,11 +32,6 @@ export function SavePreviewButton({ imageKey }: Props): ReactElement {
     }
   }
 
-  function openSettings(): void {
-    setIsGalleryDenied(false);
-    void services.openSystemSettings();
-  }
-
   return (
     <>
       <Button
@@ -46,14 +41,11 @@ export function SavePreviewButton({ imageKey }: Props): ReactElement {
         onPress={savePreview}
         style={layoutStyles.fill}
       />
-      <Sheet
-        title="Hemline can’t save to your photos"
+      <GalleryDeniedSheet
         description="Allow it to add photos in your phone’s settings. The preview stays here until you discard it."
         isOpen={isGalleryDenied}
         onClose={() => setIsGalleryDenied(false)}
-      >
-        <Button label="Open settings" onPress={openSettings} />
-      </Sheet>
+      />
     </>
   );
 }

@@ -14,7 +14,7 @@ import { StackHeader } from '../../components/common/StackHeader';
 import { TextField } from '../../components/common/TextField';
 import { useBackButton } from '../../components/common/useBackButton';
 import { useDiscardGuard } from '../../components/common/useDiscardGuard';
-import { ItemPicker } from '../../components/outfit/ItemPicker';
+import { ItemPickerStep } from '../../components/outfit/ItemPickerStep';
 import { OutfitPickerSheet } from '../../components/outfit/OutfitPickerSheet';
 import {
   chooseEntryEntity,
@@ -24,7 +24,6 @@ import {
 } from '../../domain/calendarEntries';
 import { LIMITS } from '../../domain/limits';
 import { toggleValue } from '../../domain/lists';
-import { formatCount } from '../../domain/vocabulary';
 import { playSuccessHaptic } from '../../services/haptics';
 import { useCalendarEntries } from '../../stores/useCalendarEntries';
 import { useToday } from '../../stores/useToday';
@@ -81,17 +80,12 @@ export function CalendarEntryEditorScreen({
 
   if (openPicker === 'items') {
     return (
-      <Screen>
-        <StackHeader title="Pick items" onBack={closePicker} />
-        <ItemPicker selectedIds={fields.itemIds} onChange={setItemIds} maxCount={LIMITS.wearItemCount} />
-        <BottomBar>
-          <Button
-            label={hasItems ? `Done · ${formatCount(fields.itemIds.length, 'item')}` : 'Done'}
-            onPress={closePicker}
-            style={layoutStyles.fill}
-          />
-        </BottomBar>
-      </Screen>
+      <ItemPickerStep
+        selectedIds={fields.itemIds}
+        maxCount={LIMITS.wearItemCount}
+        onChange={setItemIds}
+        onDone={closePicker}
+      />
     );
   }
 

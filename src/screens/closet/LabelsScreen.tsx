@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useLabelChoices } from '../../components/closet/LabelChips';
 import { NamedRecordCard } from '../../components/closet/NamedRecordCard';
+import { useLabelChoices } from '../../components/closet/useLabelChoices';
 import { BottomBar } from '../../components/common/BottomBar';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';

@@ -1,5 +1,4 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { Button } from '../../components/common/Button';
 import { Chip } from '../../components/common/Chip';
 import { ChipRow } from '../../components/common/ChipRow';
 import { OCCASION_CHOICES, SEASON_CHOICES } from '../../components/common/ChoiceChips';
@@ -9,6 +8,7 @@ import { FloatingAddButton } from '../../components/common/FloatingAddButton';
 import { Screen } from '../../components/common/Screen';
 import { TabHeader } from '../../components/common/TabHeader';
 import { OutfitGrid } from '../../components/outfit/OutfitGrid';
+import { TryOnButton } from '../../components/tryOn/TryOnButton';
 import { LIMITS } from '../../domain/limits';
 import { EMPTY_OUTFIT_FILTERS, filterOutfits } from '../../domain/outfits';
 import { formatCount } from '../../domain/vocabulary';
@@ -28,13 +28,7 @@ export function OutfitsScreen({ navigation }: Props): ReactElement {
   return (
     <Screen>
       <TabHeader title="Outfits">
-        <Button
-          variant="neutral"
-          size="small"
-          icon="auto-fix"
-          label="Try on"
-          onPress={() => navigation.navigate('TryOn')}
-        />
+        <TryOnButton />
       </TabHeader>
       {outfits.length === 0 ? (
         <NoOutfits navigation={navigation} />

@@ -17,7 +17,7 @@ type Props = { signInLink: SignInLink; accessory?: ReactNode };
 const TALL_WINDOW_HEIGHT = 760;
 
 export function SignInScreen({ signInLink, accessory }: Props): ReactElement {
-  const signInEmail = useSignInEmail(signInLink.dismiss);
+  const signInEmail = useSignInEmail(signInLink.clearStatus);
   const { height: windowHeight } = useWindowDimensions();
   const isLinkExpired = signInLink.status === 'expired';
 
@@ -38,9 +38,9 @@ export function SignInScreen({ signInLink, accessory }: Props): ReactElement {
           icon="cloud-off-outline"
           title="We couldn’t sign you in"
           message="Check your connection, then try the link again."
-          action={{ label: 'Retry', onPress: signInLink.retry }}
+          action={{ label: 'Retry', onPress: signInLink.retryVerification }}
         >
-          <Button variant="text" label="Request a new link" onPress={signInLink.dismiss} />
+          <Button variant="text" label="Request a new link" onPress={signInLink.clearStatus} />
         </EmptyState>
       </Screen>
     );

@@ -2,7 +2,6 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
-import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Screen } from '../../components/common/Screen';
 import { TabHeader } from '../../components/common/TabHeader';
@@ -11,6 +10,7 @@ import { ChatTimeline } from '../../components/stylist/ChatTimeline';
 import { TodaysPick } from '../../components/stylist/TodaysPick';
 import { WeatherHeader } from '../../components/stylist/WeatherHeader';
 import { WeatherSettingsSheet } from '../../components/stylist/WeatherSettingsSheet';
+import { TryOnButton } from '../../components/tryOn/TryOnButton';
 import { getItemName } from '../../domain/vocabulary';
 import { useUserStores } from '../../stores/AppStoresContext';
 import { useRecord } from '../../stores/recordHooks';
@@ -41,13 +41,7 @@ export function StylistScreen({ navigation, route }: TabScreenProps<'Stylist'>):
     <Screen>
       <KeyboardAvoidingView behavior="padding" style={layoutStyles.fill}>
         <TabHeader title="Stylist">
-          <Button
-            variant="neutral"
-            size="small"
-            icon="auto-fix"
-            label="Try on"
-            onPress={() => navigation.navigate('TryOn')}
-          />
+          <TryOnButton />
         </TabHeader>
         {(!isKeyboardVisible || isWeatherSheetOpen) && (
           <View style={styles.weather}>

@@ -65,7 +65,7 @@ it('sends the photo and the picked items, then shows progress', async () => {
   await pressButton(/What to wear/);
   await pressButton('Pick items');
   await pressCheckbox('Blue shirt');
-  await pressButton('Done');
+  await pressButton(/^Done/);
 
   await pressButton('Generate');
 

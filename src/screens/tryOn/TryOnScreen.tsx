@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
@@ -8,12 +9,13 @@ import { Screen } from '../../components/common/Screen';
 import { ScreenScrollView } from '../../components/common/ScreenScrollView';
 import { Sheet } from '../../components/common/Sheet';
 import { StackHeader } from '../../components/common/StackHeader';
+import { ItemPickerStep } from '../../components/outfit/ItemPickerStep';
 import { PersonPhotoBox } from '../../components/tryOn/PersonPhotoBox';
 import { RecentTryOns } from '../../components/tryOn/RecentTryOns';
 import { TryOnItemsBox } from '../../components/tryOn/TryOnItemsBox';
-import { TryOnItemsStep } from '../../components/tryOn/TryOnItemsStep';
 import { TryOnQuotaBadge } from '../../components/tryOn/TryOnQuotaBadge';
 import { TryOnTips } from '../../components/tryOn/TryOnTips';
+import { LIMITS } from '../../domain/limits';
 import { formatResetTime } from '../../domain/resetTime';
 import { chooseTryOnItems, isTryOnPending } from '../../domain/tryOn';
 import { hasErrorCode } from '../../services/api/apiError';
@@ -43,6 +45,8 @@ export function TryOnScreen({ navigation, route }: StackScreenProps<'TryOn'>): R
 
   const selectItems = (selectedIds: string[]): void => navigation.setParams({ itemIds: selectedIds });
   const openJob = (jobId: string): void => navigation.navigate('TryOnResult', { jobId });
+  const closePicker = (): void => setIsPickingItems(false);
+  usePreventRemove(isPickingItems, closePicker);
 
   async function generatePreview(): Promise<void> {
     if (!photo) return;
@@ -57,7 +61,12 @@ export function TryOnScreen({ navigation, route }: StackScreenProps<'TryOn'>): R
 
   if (isPickingItems) {
     return (
-      <TryOnItemsStep selectedIds={itemIds} onChange={selectItems} onDone={() => setIsPickingItems(false)} />
+      <ItemPickerStep
+        selectedIds={itemIds}
+        maxCount={LIMITS.tryOnItemCount}
+        onChange={selectItems}
+        onDone={closePicker}
+      />
     );
   }
   return (
