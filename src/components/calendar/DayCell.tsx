@@ -5,7 +5,7 @@ import type { CalendarEntry } from '../../domain/calendarEntries';
 import { CANVAS_ASPECT_RATIO } from '../../domain/collage/canvas';
 import { formatCount } from '../../domain/vocabulary';
 import { colors } from '../../styles/colors';
-import { radii, spacing } from '../../styles/metrics';
+import { radii, sizes, spacing } from '../../styles/metrics';
 import { CollageThumbnail } from '../collage/CollageThumbnail';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
@@ -13,7 +13,8 @@ import { Touchable } from '../common/Touchable';
 type Props = {
   date: string;
   entries: readonly CalendarEntry[] | undefined;
-  height: number;
+  /** Null in a week without entries, where a cell holds only its number. */
+  height: number | null;
   isToday: boolean;
   isSelected: boolean;
   onPress: (date: string) => void;
@@ -44,7 +45,6 @@ export const DayCell = memo(function DayCell({
   onPress,
 }: Props): ReactElement {
   const [firstEntry] = entries;
-  const thumbnailHeight = height - DAY_NUMBER_HEIGHT - 2 * BORDER_WIDTH;
   return (
     <Touchable
       aria-label={describeDay(date, entries, isToday)}
@@ -52,12 +52,12 @@ export const DayCell = memo(function DayCell({
       onPress={() => onPress(date)}
       style={[
         styles.cell,
-        { height },
+        height === null ? styles.numberOnlyCell : { height },
         firstEntry && styles[firstEntry.entity],
         isSelected && styles.selected,
       ]}
     >
-      <View style={[styles.dayNumber, isToday && styles.today]}>
+      <View style={[styles.dayNumber, height === null && styles.roundDayNumber, isToday && styles.today]}>
         <AppText
           variant={isToday || firstEntry ? 'smallStrong' : 'small'}
           color={isToday || firstEntry ? 'textPrimary' : 'textSecondary'}
@@ -66,10 +66,13 @@ export const DayCell = memo(function DayCell({
           {Number(date.slice(-2))}
         </AppText>
       </View>
-      {firstEntry && (
+      {firstEntry && height !== null && (
         <CollageThumbnail
           itemIds={firstEntry.itemIds}
-          style={[styles.thumbnail, { width: thumbnailHeight * CANVAS_ASPECT_RATIO }]}
+          style={[
+            styles.thumbnail,
+            { width: (height - DAY_NUMBER_HEIGHT - 2 * BORDER_WIDTH) * CANVAS_ASPECT_RATIO },
+          ]}
         />
       )}
       {entries.length > 1 && (
@@ -91,6 +94,7 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
     borderRadius: spacing.md,
   },
+  numberOnlyCell: { height: sizes.touchTarget, justifyContent: 'center' },
   wearLog: { backgroundColor: colors.tile },
   outfitPlan: { borderStyle: 'dashed', borderColor: colors.borderStrong },
   selected: { borderColor: colors.accent },
@@ -100,6 +104,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 6,
     borderRadius: radii.round,
   },
+  roundDayNumber: { minWidth: 28, height: 28, alignItems: 'center' },
   today: { backgroundColor: colors.accent },
   thumbnail: { maxWidth: '100%', borderRadius: 0, backgroundColor: 'transparent' },
   entryCount: {

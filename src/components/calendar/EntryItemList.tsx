@@ -72,6 +72,6 @@ const styles = StyleSheet.create({
   thumbnail: { width: 132 },
   row: { flexDirection: 'row', alignItems: 'center' },
   dividedRow: { borderTopWidth: 1, borderTopColor: colors.border },
-  name: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
+  name: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center', paddingVertical: spacing.xs },
   removeButton: { marginRight: -spacing.sm },
 });

@@ -43,7 +43,7 @@ export function EntrySummary({ entry, dateText }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  thumbnail: { width: 76 },
+  thumbnail: { width: 76, alignSelf: 'flex-start' },
   text: { flex: 1, gap: spacing.xs },
   details: {
     flexDirection: 'row',

@@ -99,7 +99,7 @@ export function MonthGrid({
                     <DayCell
                       date={date}
                       entries={entriesByDate.get(date)}
-                      height={hasEntries(dates) ? filledCellHeight : sizes.touchTarget}
+                      height={hasEntries(dates) ? filledCellHeight : null}
                       isToday={date === today}
                       isSelected={date === selectedDate}
                       onPress={onSelectDate}

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { getBulkUpdates, getCommonValues, type BulkEdit } from '../../domain/bulkEdit';
 import { LIMITS } from '../../domain/limits';
 import { toggleValue } from '../../domain/lists';
@@ -6,6 +7,7 @@ import { formatCount } from '../../domain/vocabulary';
 import { playSuccessHaptic } from '../../services/haptics';
 import { useClosets, useRecordActions, useRecordMap } from '../../stores/recordHooks';
 import { useToast } from '../../stores/useToast';
+import { spacing } from '../../styles/metrics';
 import { Button } from '../common/Button';
 import { ChoiceChips } from '../common/ChoiceChips';
 import { Field } from '../common/Field';
@@ -57,7 +59,7 @@ function BulkEditForm({ itemIds, onClose, onApplied }: Omit<Props, 'isOpen'>): R
   }
 
   return (
-    <>
+    <View style={styles.form}>
       {/* First, because a sheet that is taller than the space above the keyboard does not scroll to its input. */}
       <TextField
         label="Brand"
@@ -88,6 +90,10 @@ function BulkEditForm({ itemIds, onClose, onApplied }: Omit<Props, 'isOpen'>): R
         </Field>
       )}
       <Button label="Apply" isDisabled={Object.keys(edit).length === 0} onPress={applyEdit} />
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  form: { gap: spacing.md },
+});

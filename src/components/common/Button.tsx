@@ -14,6 +14,9 @@ const VARIANTS = {
   text: { backgroundColor: 'transparent', contentColor: 'textPrimary' },
 } as const;
 
+/** A disabled main action stays legible, because its label can say what is missing or how long to wait. */
+const DISABLED_COLORS = { backgroundColor: colors.tile, contentColor: 'textSecondary' } as const;
+
 type Props = {
   label: string;
   onPress: () => void;
@@ -38,14 +41,16 @@ export function Button({
   accessibilityLabel,
   style,
 }: Props): ReactElement {
-  const { backgroundColor, contentColor } = VARIANTS[variant];
+  const isFadedWhenDisabled = variant === 'neutral' || variant === 'text';
+  const { backgroundColor, contentColor } =
+    isDisabled && !isFadedWhenDisabled ? DISABLED_COLORS : VARIANTS[variant];
   return (
     <Touchable
       aria-label={accessibilityLabel ?? label}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={onPress}
-      style={[styles.touchTarget, style]}
+      style={[styles.touchTarget, !isFadedWhenDisabled && styles.opaque, style]}
     >
       <View style={[styles.surface, styles[size], { backgroundColor }]}>
         {isLoading && <ActivityIndicator size="small" color={colors[contentColor]} />}
@@ -65,6 +70,7 @@ export function Button({
 
 const styles = StyleSheet.create({
   touchTarget: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  opaque: { opacity: 1 },
   surface: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors } from '../../styles/colors';
 import { radii, spacing } from '../../styles/metrics';
 import { AppText } from './AppText';
@@ -11,24 +11,20 @@ type Props = {
   title: string;
   message: string;
   action?: { label: string; onPress: () => void; icon?: IconName };
+  /** Set where filters or a header take much of the screen. A short window then has no room for the illustration. */
+  isCompact?: boolean;
   children?: ReactNode;
 };
 
+const SHORT_WINDOW_HEIGHT = 700;
+
 /** Fills a screen that has no content, no matches or an error: an illustration, a sentence and an action. */
-export function EmptyState({ icon, title, message, action, children }: Props): ReactElement {
+export function EmptyState({ icon, title, message, action, isCompact, children }: Props): ReactElement {
+  const { height: windowHeight } = useWindowDimensions();
+  const hasIllustration = !isCompact || windowHeight > SHORT_WINDOW_HEIGHT;
   return (
     <ScrollView contentContainerStyle={styles.container} keyboardShouldPersistTaps="handled">
-      <View style={styles.illustration}>
-        <View style={[styles.sideTile, styles.leftTile]}>
-          <Icon name="tshirt-crew-outline" size={38} color="textSecondary" />
-        </View>
-        <View style={styles.mainTile}>
-          <Icon name={icon} size={50} />
-        </View>
-        <View style={[styles.sideTile, styles.rightTile]}>
-          <Icon name="shoe-sneaker" size={38} color="textSecondary" />
-        </View>
-      </View>
+      {hasIllustration && <Illustration icon={icon} />}
       <AppText role="heading" variant="subtitle" isCentered>
         {title}
       </AppText>
@@ -38,6 +34,22 @@ export function EmptyState({ icon, title, message, action, children }: Props): R
       {action && <Button {...action} style={styles.action} />}
       {children}
     </ScrollView>
+  );
+}
+
+function Illustration({ icon }: Pick<Props, 'icon'>): ReactElement {
+  return (
+    <View style={styles.illustration}>
+      <View style={[styles.sideTile, styles.leftTile]}>
+        <Icon name="tshirt-crew-outline" size={38} color="textSecondary" />
+      </View>
+      <View style={styles.mainTile}>
+        <Icon name={icon} size={50} />
+      </View>
+      <View style={[styles.sideTile, styles.rightTile]}>
+        <Icon name="shoe-sneaker" size={38} color="textSecondary" />
+      </View>
+    </View>
   );
 }
 

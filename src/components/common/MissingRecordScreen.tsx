@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { EmptyState } from './EmptyState';
 import { Screen } from './Screen';
@@ -7,6 +8,7 @@ type Props = { /** Such as "item" or "outfit". */ recordName: string };
 
 /** Replaces a screen whose record was deleted, for instance on another device. */
 export function MissingRecordScreen({ recordName }: Props): ReactElement {
+  const navigation = useNavigation();
   return (
     <Screen>
       <StackHeader />
@@ -14,6 +16,7 @@ export function MissingRecordScreen({ recordName }: Props): ReactElement {
         icon="hanger"
         title={`This ${recordName} is gone`}
         message="It was deleted here or on another of your devices."
+        action={{ label: 'Go back', onPress: () => navigation.goBack() }}
       />
     </Screen>
   );

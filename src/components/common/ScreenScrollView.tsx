@@ -16,6 +16,7 @@ export function ScreenScrollView({ contentContainerStyle, ...scrollViewProps }: 
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={16}
       showsVerticalScrollIndicator={false}
       contentContainerStyle={[
         styles.content,

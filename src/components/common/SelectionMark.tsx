@@ -21,7 +21,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 1.5,
-    borderColor: colors.borderStrong,
+    borderColor: colors.control,
     borderRadius: radii.round,
     backgroundColor: colors.surface,
   },

@@ -9,7 +9,7 @@ export function Touchable({ style, disabled, ...pressableProps }: Props): ReactE
     <Pressable
       role="button"
       disabled={disabled}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [disabled && styles.disabled, style, pressed && styles.pressed]}
       {...pressableProps}
     />
   );

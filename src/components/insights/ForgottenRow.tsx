@@ -1,6 +1,8 @@
+import { parseISO } from 'date-fns';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatLastWorn } from '../../domain/calendarDates';
+import { formatShortDate, toIsoDate } from '../../domain/dates';
 import type { ItemUsage } from '../../domain/insights';
 import { formatCount, getItemName } from '../../domain/vocabulary';
 import { layoutStyles } from '../../styles/layoutStyles';
@@ -16,8 +18,10 @@ export function ForgottenRow({
   today,
   onArchive,
 }: Props): ReactElement {
-  const lastWorn = formatLastWorn(lastWornOn, today);
-  const details = wearCount === 0 ? lastWorn : `${lastWorn} · ${formatCount(wearCount, 'wear')}`;
+  const details =
+    lastWornOn === null
+      ? `Added ${formatShortDate(toIsoDate(parseISO(item.createdAt)))}`
+      : `${formatLastWorn(lastWornOn, today)} · ${formatCount(wearCount, 'wear')}`;
   return (
     <View style={layoutStyles.row}>
       <View style={layoutStyles.fill}>

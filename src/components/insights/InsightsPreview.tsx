@@ -27,6 +27,7 @@ export function InsightsPreview({ title, message, actionLabel, onAction }: Props
         </AppText>
         <AppText color="textSecondary">{message}</AppText>
       </View>
+      <Button label={actionLabel} onPress={onAction} style={styles.action} />
       {UPCOMING_INSIGHTS.map((insight) => (
         <View key={insight.title} accessible style={styles.row}>
           <View style={styles.iconTile}>
@@ -40,14 +41,13 @@ export function InsightsPreview({ title, message, actionLabel, onAction }: Props
           </View>
         </View>
       ))}
-      <Button label={actionLabel} onPress={onAction} style={styles.action} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: spacing.lg },
-  header: { gap: spacing.xs, marginBottom: spacing.xs },
+  header: { gap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   iconTile: {
     width: 44,
@@ -57,5 +57,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.tile,
     backgroundColor: colors.accentMuted,
   },
-  action: { marginTop: spacing.xs },
+  action: { marginBottom: spacing.xs },
 });

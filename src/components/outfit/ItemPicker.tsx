@@ -59,6 +59,7 @@ export function ItemPicker({ selectedIds, onChange, maxCount }: Props): ReactEle
       />
       {search.matchingItems.length === 0 ? (
         <EmptyState
+          isCompact
           icon="magnify"
           title="No matches"
           message="Try another word or category."

@@ -37,7 +37,7 @@ export function OutfitCard({ outfit, summary, onPress, style }: Props): ReactEle
           <Badge tone="danger" icon={isCompact ? undefined : 'alert-circle-outline'} label="Incomplete" />
         </View>
       )}
-      <AppText variant={isCompact ? 'captionMedium' : 'bodyStrong'} numberOfLines={1}>
+      <AppText variant={isCompact ? 'captionMedium' : 'bodyStrong'} numberOfLines={isCompact ? 2 : 1}>
         {outfit.name}
       </AppText>
       {!isCompact && (

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CATEGORY_NAMES, getItemName } from '../../domain/vocabulary';
+import { getItemName } from '../../domain/vocabulary';
 import { layoutStyles } from '../../styles/layoutStyles';
 import { spacing } from '../../styles/metrics';
 import type { Item } from '../../types/records';
+import { formatItemSubtitle } from '../closet/itemSubtitle';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Icon } from '../common/Icon';
@@ -23,7 +24,7 @@ export function OutfitItemRow({ item, onPress }: Props): ReactElement {
           {name}
         </AppText>
         <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-          {[CATEGORY_NAMES[item.category], item.brand].filter(Boolean).join(' · ')}
+          {formatItemSubtitle(item)}
         </AppText>
       </View>
       {isArchived && (

@@ -26,23 +26,24 @@ export function OutfitSelectionPanel({ items, layout, onRemove }: Props): ReactE
         layout={layout}
         style={{ width: height * CANVAS_ASPECT_RATIO }}
       />
-      <View style={styles.selection}>
+      <View style={[styles.selection, items.length === 0 && styles.emptySelection]}>
         <AppText aria-live="polite" variant="bodyStrong">
           {items.length === 0
             ? 'Start with any piece'
             : `${items.length} of ${LIMITS.maxOutfitItemCount} picked`}
         </AppText>
-        {items.length === 0 && (
+        {items.length === 0 ? (
           <AppText variant="caption" color="textSecondary">
             Pick {LIMITS.minOutfitItemCount} to {LIMITS.maxOutfitItemCount} items below and watch the outfit
             come together.
           </AppText>
+        ) : (
+          <ScrollView contentContainerStyle={styles.tiles}>
+            {items.map((item) => (
+              <SelectedTile key={item.id} item={item} onRemove={() => onRemove(item.id)} />
+            ))}
+          </ScrollView>
         )}
-        <ScrollView contentContainerStyle={styles.tiles}>
-          {items.map((item) => (
-            <SelectedTile key={item.id} item={item} onRemove={() => onRemove(item.id)} />
-          ))}
-        </ScrollView>
       </View>
     </View>
   );
@@ -73,6 +74,7 @@ const styles = StyleSheet.create({
     marginBottom: spacing.md,
   },
   selection: { flex: 1, gap: spacing.xs },
+  emptySelection: { justifyContent: 'center' },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 5, paddingTop: 2 },
   tile: { width: 45, borderRadius: 10 },
   mark: { position: 'absolute', padding: 2, borderRadius: radii.round },

@@ -67,7 +67,7 @@ export function FullBodyPhotoCard({ card }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.sm },
-  photo: { width: '46%', height: PHOTO_HEIGHT },
+  photo: { width: '40%', height: PHOTO_HEIGHT },
   scanLine: {
     position: 'absolute',
     top: 0,

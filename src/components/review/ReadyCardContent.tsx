@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CATEGORY_NAMES, formatSeasons, formatTerms, getItemName } from '../../domain/vocabulary';
+import { formatSeasons, formatTerms, getItemName } from '../../domain/vocabulary';
 import { useRecord } from '../../stores/recordHooks';
 import { useReviewActions } from '../../stores/reviewHooks';
 import { layoutStyles } from '../../styles/layoutStyles';
 import { spacing } from '../../styles/metrics';
 import type { Item } from '../../types/records';
+import { formatItemSubtitle } from '../closet/itemSubtitle';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Button } from '../common/Button';
@@ -31,7 +32,7 @@ export function ReadyCardContent({ item, hasActions }: Props): ReactElement {
       </AppText>
       <View style={styles.summary}>
         <AppText variant="caption" color="textSecondary" numberOfLines={1} style={layoutStyles.shrink}>
-          {[CATEGORY_NAMES[item.category], item.brand].filter(Boolean).join(' · ')}
+          {formatItemSubtitle(item)}
         </AppText>
         {item.colors.length > 0 && (
           <View accessible role="img" aria-label={formatTerms(item.colors)} style={styles.swatches}>

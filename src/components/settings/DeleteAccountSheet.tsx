@@ -29,7 +29,7 @@ export function DeleteAccountSheet({ isOpen, onExport, onClose }: Props): ReactE
           icon="trash-can-outline"
           tone="danger"
           title={describeWardrobe(itemCount, outfitCount)}
-          description="Erased with all your photos, wear history and stylist chats."
+          description="Erased within 30 days, with your photos, wear history and stylist chats."
         />
         <InfoRow
           icon="link-variant-off"

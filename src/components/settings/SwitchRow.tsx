@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     width: THUMB_SIZE + THUMB_TRAVEL + 2 * TRACK_PADDING,
     padding: TRACK_PADDING,
     borderRadius: radii.round,
-    backgroundColor: colors.borderStrong,
+    backgroundColor: colors.control,
   },
   activeTrack: { backgroundColor: colors.textPrimary },
   thumb: {

@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../styles/metrics';
+import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
@@ -27,13 +28,15 @@ export function CheckInbox({ signInEmail, sentAt, children }: Props): ReactEleme
     <EmptyState
       icon="email-fast-outline"
       title="Check your inbox"
-      message={`We sent a sign-in link to ${email.trim()}. Open it on this phone within 15 minutes.`}
+      message="Open the link on this phone within 15 minutes. We sent it to"
     >
+      <AppText variant="bodyStrong" isCentered style={styles.email}>
+        {email.trim()}
+      </AppText>
       <View style={styles.actions}>
         {sendError && <Banner tone="danger" icon="alert-circle-outline" message={sendError} />}
         <Button
           label={remainingSeconds > 0 ? `Resend link in ${remainingSeconds} s` : 'Resend link'}
-          variant={remainingSeconds > 0 ? 'neutral' : 'accent'}
           isDisabled={remainingSeconds > 0}
           isLoading={isSending}
           onPress={sendLink}
@@ -46,5 +49,6 @@ export function CheckInbox({ signInEmail, sentAt, children }: Props): ReactEleme
 }
 
 const styles = StyleSheet.create({
+  email: { alignSelf: 'stretch', marginTop: -spacing.xs },
   actions: { alignSelf: 'stretch', gap: spacing.sm, marginTop: spacing.xl },
 });

@@ -117,6 +117,6 @@ const styles = StyleSheet.create({
   thumbnail: { backgroundColor: 'transparent' },
   row: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
   dividedRow: { borderTopWidth: 1, borderTopColor: colors.border },
-  name: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
+  name: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center', paddingVertical: spacing.xs },
   swap: { width: sizes.touchTarget, marginRight: -spacing.sm },
 });

@@ -25,6 +25,7 @@ export function TryOnProgress({ job }: Props): ReactElement {
         <StoredImage
           imageKey={job.personImageKey}
           contentFit="cover"
+          contentPosition="top"
           style={[StyleSheet.absoluteFill, styles.photo]}
         />
       </View>

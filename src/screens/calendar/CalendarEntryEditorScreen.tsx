@@ -116,7 +116,6 @@ export function CalendarEntryEditorScreen({
                 <Button
                   variant="neutral"
                   size="medium"
-                  icon="hanger"
                   label="Choose an outfit"
                   onPress={() => setOpenPicker('outfit')}
                   style={layoutStyles.fill}
@@ -124,7 +123,6 @@ export function CalendarEntryEditorScreen({
                 <Button
                   variant="neutral"
                   size="medium"
-                  icon="plus"
                   label="Pick items"
                   onPress={() => setOpenPicker('items')}
                   style={layoutStyles.fill}
@@ -151,7 +149,7 @@ export function CalendarEntryEditorScreen({
         <TextField
           multiline
           label="Note (optional)"
-          placeholder="Dinner with team"
+          placeholder="The occasion, like “dinner with team”"
           maxLength={LIMITS.wearNoteLength}
           value={fields.note}
           onChangeText={(note) => setFields({ ...fields, note })}

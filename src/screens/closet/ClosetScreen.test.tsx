@@ -47,6 +47,15 @@ it('narrows the grid to a category pill', async () => {
   ]);
 });
 
+it('clears a search without matches from its empty state', async () => {
+  await renderApp({ records: { item: [shirt] } });
+  typeText('Search name, brand or label', 'kimono');
+
+  await pressButton('Show all items');
+
+  expect(queryTile('Linen shirt')).toBeOnTheScreen();
+});
+
 it('says when a search has no matches', async () => {
   await renderApp({ records: { item: [shirt] } });
 

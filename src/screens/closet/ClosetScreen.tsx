@@ -109,15 +109,16 @@ function ClosetContent({ closet }: { closet: Closet }): ReactElement {
             }
             emptyState={
               <EmptyState
+                isCompact
                 icon="magnify"
                 title="Nothing matches"
                 message="Try another word, or fewer filters."
+                action={{ label: 'Show all items', onPress: search.clearFilters }}
               />
             }
           />
-          {isSelecting ? (
-            <SelectionBar selection={selection} />
-          ) : (
+          {isSelecting && <SelectionBar selection={selection} />}
+          {!isSelecting && search.matchingItems.length > 0 && (
             <FloatingAddButton label="Add items" onPress={() => setIsAdding(true)} />
           )}
         </>

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { pressButton } from '../../../test/interactions';
 import { createItem, createOutfit } from '../../../test/recordFactories';
 import { renderApp } from '../../../test/renderApp';
@@ -10,6 +10,16 @@ it('shows the name as typed', async () => {
   await renderApp({ records: { item: [item] }, route });
 
   expect(screen.getByRole('heading', { name: '<b>Café</b> “shirt”' })).toBeOnTheScreen();
+});
+
+it('repeats the name in the header once it has scrolled out of view', async () => {
+  await renderApp({ records: { item: [item] }, route });
+  const title = screen.getByRole('heading', { name: item.name });
+  fireEvent(title, 'layout', { nativeEvent: { layout: { y: 300 } } });
+
+  fireEvent.scroll(title, { nativeEvent: { contentOffset: { y: 400 } } });
+
+  expect(screen.getAllByRole('heading', { name: item.name })).toHaveLength(2);
 });
 
 it('shows a dash for the cost-per-wear of an unworn item', async () => {

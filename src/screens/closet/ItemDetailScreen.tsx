@@ -6,18 +6,20 @@ import { useWearToday } from '../../components/calendar/useWearToday';
 import { ItemFields } from '../../components/closet/ItemFields';
 import { ItemHero } from '../../components/closet/ItemHero';
 import { ItemMenu } from '../../components/closet/ItemMenu';
+import { formatItemSubtitle } from '../../components/closet/itemSubtitle';
 import { ItemWearSummary } from '../../components/closet/ItemWearSummary';
 import { useItemActions } from '../../components/closet/useItemActions';
-import { AppText } from '../../components/common/AppText';
 import { Banner } from '../../components/common/Banner';
 import { BottomBar } from '../../components/common/BottomBar';
 import { Button } from '../../components/common/Button';
+import { DetailTitle } from '../../components/common/DetailTitle';
 import { MissingRecordScreen } from '../../components/common/MissingRecordScreen';
 import { ScreenScrollView } from '../../components/common/ScreenScrollView';
 import { StackHeader } from '../../components/common/StackHeader';
+import { useTitleVisibility } from '../../components/common/useTitleVisibility';
 import { ItemOutfitsRow } from '../../components/outfit/ItemOutfitsRow';
 import { PhotoRepairBanner } from '../../components/review/PhotoRepairBanner';
-import { CATEGORY_NAMES, getItemName } from '../../domain/vocabulary';
+import { getItemName } from '../../domain/vocabulary';
 import { useRecord } from '../../stores/recordHooks';
 import { colors } from '../../styles/colors';
 import { layoutStyles } from '../../styles/layoutStyles';
@@ -28,6 +30,7 @@ export function ItemDetailScreen({ navigation, route }: StackScreenProps<'ItemDe
   const insets = useSafeAreaInsets();
   const wearToday = useWearToday();
   const { restoreItems } = useItemActions();
+  const { isTitleHidden, handleTitleLayout, handleScroll } = useTitleVisibility();
 
   if (!item) return <MissingRecordScreen recordName="item" />;
   const isArchived = item.status === 'archived';
@@ -35,11 +38,11 @@ export function ItemDetailScreen({ navigation, route }: StackScreenProps<'ItemDe
   return (
     <View style={layoutStyles.fill}>
       <View style={[styles.header, { paddingTop: insets.top }]}>
-        <StackHeader>
+        <StackHeader title={isTitleHidden ? getItemName(item) : undefined}>
           <ItemMenu item={item} />
         </StackHeader>
       </View>
-      <ScreenScrollView contentContainerStyle={styles.content}>
+      <ScreenScrollView contentContainerStyle={styles.content} onScroll={handleScroll}>
         <ItemHero item={item} />
         <PhotoRepairBanner item={item} />
         {isArchived && (
@@ -49,23 +52,12 @@ export function ItemDetailScreen({ navigation, route }: StackScreenProps<'ItemDe
             message="Archived. It stays out of new outfits and the stylist’s picks."
           />
         )}
-        <View style={layoutStyles.row}>
-          <View style={layoutStyles.fill}>
-            <AppText role="heading" variant="subtitle">
-              {getItemName(item)}
-            </AppText>
-            <AppText variant="caption" color="textSecondary">
-              {[CATEGORY_NAMES[item.category], item.brand].filter(Boolean).join(' · ')}
-            </AppText>
-          </View>
-          <Button
-            variant="neutral"
-            size="small"
-            icon="pencil-outline"
-            label="Edit"
-            onPress={() => navigation.navigate('ItemEditor', { itemId: item.id })}
-          />
-        </View>
+        <DetailTitle
+          title={getItemName(item)}
+          subtitle={formatItemSubtitle(item)}
+          onEdit={() => navigation.navigate('ItemEditor', { itemId: item.id })}
+          onLayout={handleTitleLayout}
+        />
         <ItemWearSummary item={item} />
         <ItemFields item={item} />
         <ItemOutfitsRow itemId={item.id} />

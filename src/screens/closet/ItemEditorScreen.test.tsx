@@ -98,3 +98,23 @@ it('asks before leaving with changes', async () => {
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
+
+it('discards an item that is in review, with Undo', async () => {
+  const { getUserStores } = await renderEditor({ status: 'review' });
+  typeText('Brand', 'Northfield');
+
+  await pressButton('Discard');
+
+  expect(screen.getByRole('tab', { name: 'Closet' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+  expect(getUserStores().recordStore.getState().records.item.size).toBe(0);
+});
+
+it('shows the progress of a replaced photo', async () => {
+  await renderEditor();
+  await pressButton('Fix photo');
+
+  await pressButton('Replace from gallery');
+
+  expect(await screen.findByText('Updating the photo…')).toBeOnTheScreen();
+});

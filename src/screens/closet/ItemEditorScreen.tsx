@@ -13,11 +13,13 @@ import { ScreenScrollView } from '../../components/common/ScreenScrollView';
 import { StackHeader } from '../../components/common/StackHeader';
 import { TextField } from '../../components/common/TextField';
 import { useDiscardGuard } from '../../components/common/useDiscardGuard';
+import { PhotoRepairBanner } from '../../components/review/PhotoRepairBanner';
 import { PhotoRepairSheet } from '../../components/review/PhotoRepairSheet';
 import { LIMITS } from '../../domain/limits';
 import { getItemName } from '../../domain/vocabulary';
 import { playSuccessHaptic } from '../../services/haptics';
 import { useRecord } from '../../stores/recordHooks';
+import { useReviewActions } from '../../stores/reviewHooks';
 import { layoutStyles } from '../../styles/layoutStyles';
 import { spacing } from '../../styles/metrics';
 import type { StackScreenProps } from '../../types/navigation';
@@ -33,6 +35,7 @@ function ItemEditorContent({ item }: { item: Item }): ReactElement {
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const editor = useItemEditor(item);
   const { discardSheet, allowLeaving } = useDiscardGuard(editor.hasChanges);
+  const { discardCards } = useReviewActions();
   const [isRepairingPhoto, setIsRepairingPhoto] = useState(false);
   const isInReview = item.status === 'review';
 
@@ -42,6 +45,12 @@ function ItemEditorContent({ item }: { item: Item }): ReactElement {
     playSuccessHaptic();
     allowLeaving();
     navigation.goBack();
+  }
+
+  function discardItem(): void {
+    allowLeaving();
+    navigation.goBack();
+    discardCards([item.id]);
   }
 
   return (
@@ -68,9 +77,11 @@ function ItemEditorContent({ item }: { item: Item }): ReactElement {
             />
           </View>
         </View>
+        <PhotoRepairBanner item={item} />
         <ItemForm editor={editor} />
       </ScreenScrollView>
       <BottomBar>
+        {isInReview && <Button variant="neutral" label="Discard" onPress={discardItem} />}
         <Button
           label={isInReview ? 'Save to closet' : 'Save changes'}
           isDisabled={item.status === 'processing'}

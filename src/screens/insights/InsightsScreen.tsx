@@ -52,7 +52,7 @@ export function InsightsScreen({ navigation }: TabScreenProps<'Insights'>): Reac
             <GarmentMosaic rowCount={1} />
             <InsightsPreview
               title="Get to know your closet"
-              message="Add your clothes and log what you wear. Here’s what you’ll see."
+              message="Add your clothes and log what you wear, and these fill in."
               actionLabel="Add your clothes"
               onAction={() => navigation.navigate('Closet')}
             />

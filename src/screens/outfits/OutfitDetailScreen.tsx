@@ -4,6 +4,7 @@ import { useWearToday } from '../../components/calendar/useWearToday';
 import { BottomBar } from '../../components/common/BottomBar';
 import { Button } from '../../components/common/Button';
 import { ConfirmSheet } from '../../components/common/ConfirmSheet';
+import { DetailTitle } from '../../components/common/DetailTitle';
 import { IconButton } from '../../components/common/IconButton';
 import { MissingRecordScreen } from '../../components/common/MissingRecordScreen';
 import { Screen } from '../../components/common/Screen';
@@ -11,13 +12,14 @@ import { ScreenScrollView } from '../../components/common/ScreenScrollView';
 import { SectionHeader } from '../../components/common/SectionHeader';
 import { StackHeader } from '../../components/common/StackHeader';
 import { StatisticsCard } from '../../components/common/StatisticsCard';
+import { useTitleVisibility } from '../../components/common/useTitleVisibility';
+import { OutfitHero } from '../../components/outfit/OutfitHero';
 import { OutfitItemRow } from '../../components/outfit/OutfitItemRow';
-import { OutfitOverview } from '../../components/outfit/OutfitOverview';
 import { ShareLinkSheet } from '../../components/outfit/ShareLinkSheet';
 import { ToolRow } from '../../components/outfit/ToolRow';
 import { formatShortDate } from '../../domain/dates';
 import { getDuplicateFields, isOutfitIncomplete } from '../../domain/outfits';
-import { formatCount } from '../../domain/vocabulary';
+import { formatCount, formatSeasons, formatTerms } from '../../domain/vocabulary';
 import { getOutfitWear } from '../../domain/wearStatistics';
 import { playSuccessHaptic } from '../../services/haptics';
 import { useActiveShareLink, useItemsByIds } from '../../stores/outfitHooks';
@@ -53,8 +55,11 @@ function OutfitDetail({ navigation, outfit }: Props & { outfit: Outfit }): React
   const { showToast } = useToast();
   const wearToday = useWearToday();
   const [openSheet, setOpenSheet] = useState<'share' | 'delete' | null>(null);
+  const { isTitleHidden, handleTitleLayout, handleScroll } = useTitleVisibility();
   const isIncomplete = isOutfitIncomplete(items);
   const isEmpty = items.length === 0;
+  const tags = [formatTerms(outfit.occasions), formatSeasons(outfit.seasons)].filter(Boolean).join(' · ');
+  const editOutfit = (): void => navigation.navigate('OutfitBuilder', { outfitId });
 
   function duplicateOutfit(): void {
     const duplicateId = createRecord('outfit', getDuplicateFields(outfit));
@@ -71,16 +76,12 @@ function OutfitDetail({ navigation, outfit }: Props & { outfit: Outfit }): React
 
   return (
     <Screen>
-      <StackHeader>
+      <StackHeader title={isTitleHidden ? outfit.name : undefined}>
         <IconButton icon="trash-can-outline" label="Delete" onPress={() => setOpenSheet('delete')} />
       </StackHeader>
-      <ScreenScrollView>
-        <OutfitOverview
-          outfit={outfit}
-          isIncomplete={isIncomplete}
-          isShared={isShared}
-          onEdit={() => navigation.navigate('OutfitBuilder', { outfitId })}
-        />
+      <ScreenScrollView onScroll={handleScroll}>
+        <OutfitHero outfit={outfit} isIncomplete={isIncomplete} isShared={isShared} onAddItems={editOutfit} />
+        <DetailTitle title={outfit.name} subtitle={tags} onEdit={editOutfit} onLayout={handleTitleLayout} />
         <ToolRow
           tools={[
             {

@@ -50,6 +50,7 @@ export function StylistScreen({ navigation, route }: TabScreenProps<'Stylist'>):
         )}
         {isEmpty ? (
           <EmptyState
+            isCompact
             icon="creation-outline"
             title="Meet your stylist"
             message="Add a top, a bottom and shoes to get an outfit for each day’s weather."
