@@ -1,6 +1,7 @@
+import { getButton, pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { readPhoto } from '../support/photos';
-import { addGalleryPhotos, getButton } from '../support/review';
+import { addGalleryPhotos } from '../support/review';
 
 test('a brand edited offline shows on a second device after reconnecting', async ({
   page,
@@ -13,10 +14,10 @@ test('a brand edited offline shows on a second device after reconnecting', async
   await device.signIn(account);
   await secondDevice.signIn(account);
   await device.setOffline(true);
-  await getButton(page, 'Oxford shirt').click();
-  await getButton(page, 'Edit').click();
+  await pressButton(page, 'Oxford shirt');
+  await pressButton(page, 'Edit');
   await page.getByLabel('Brand', { exact: true }).fill('Northfield');
-  await getButton(page, 'Save changes').click();
+  await pressButton(page, 'Save changes');
   await expect(page.getByText('Northfield')).toBeVisible();
   expect(await account.getRecords('item')).toMatchObject([{ brand: null }]);
 
@@ -24,7 +25,7 @@ test('a brand edited offline shows on a second device after reconnecting', async
 
   await expect.poll(() => account.getRecords('item')).toMatchObject([{ brand: 'Northfield' }]);
   await secondDevice.page.reload();
-  await getButton(secondDevice.page, 'Oxford shirt').click();
+  await pressButton(secondDevice.page, 'Oxford shirt');
   await expect(secondDevice.page.getByText('Northfield')).toBeVisible();
 });
 

@@ -2,16 +2,10 @@ import type { Page } from '@playwright/test';
 import type { Category } from '../../src/types/records';
 import type { Account } from '../support/account';
 import { createColorPhoto, measureColors, type Rgb } from '../support/colorImages';
+import { getButton, pressButton } from '../support/controls';
 import type { DevServer } from '../support/devServer';
 import { expect, test } from '../support/fixtures';
-import {
-  createShareLink,
-  dragItem,
-  getButton,
-  getCanvasItem,
-  getCenter,
-  openOutfit,
-} from '../support/outfits';
+import { createShareLink, dragItem, getCanvasItem, getCenter, openOutfit } from '../support/outfits';
 
 const ITEMS = [
   { name: 'Red shirt', category: 'top', color: [220, 20, 20] },
@@ -36,7 +30,7 @@ async function createAccountWithOutfit(page: Page, server: DevServer, itemCount 
 
 async function openCollage(page: Page) {
   await openOutfit(page, 'Weekend');
-  await getButton(page, 'Make collage').click();
+  await pressButton(page, 'Make collage');
 }
 
 async function getShirtPlacement(account: Account) {
@@ -65,8 +59,8 @@ test('a share link shows the collage, and "Link expired" once it is revoked', as
     1080,
   );
 
-  await getButton(page, 'Revoke link').click();
-  await getButton(page, 'Revoke').click();
+  await pressButton(page, 'Revoke link');
+  await pressButton(page, 'Revoke');
   await expect(page.getByText('Link revoked')).toBeVisible();
   await viewerPage.reload();
   await expect(viewerPage.getByRole('heading', { name: 'Link expired' })).toBeVisible();
@@ -84,7 +78,7 @@ test('a link shows the automatic collage, and then a change made offline', async
   expect(Math.min(...(await measureSharedColors(page, url, ITEM_COLORS)))).toBeGreaterThan(MIN_ITEM_FRACTION);
   await page.reload();
 
-  await getButton(page, 'Make collage').click();
+  await pressButton(page, 'Make collage');
   await device.setOffline(true);
   await page.getByRole('radio', { name: 'Sky background' }).click();
   await device.setOffline(false);
@@ -101,17 +95,17 @@ test('deleting one of two items flags the outfit as incomplete until another is 
   await account.createItem({ name: 'Spare top' });
   await device.signIn(account);
 
-  await getButton(page, 'Blue jeans').click();
-  await getButton(page, 'More actions').click();
-  await getButton(page, 'Delete').click();
-  await getButton(page, 'Delete for good').click();
+  await pressButton(page, 'Blue jeans');
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Delete');
+  await pressButton(page, 'Delete for good');
   await openOutfit(page, 'Weekend, incomplete');
 
-  await getButton(page, /Add items/).click();
+  await pressButton(page, /Add items/);
   await page.getByRole('checkbox', { name: 'Spare top' }).click();
-  await getButton(page, 'Next').click();
-  await getButton(page, 'Save outfit').click();
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Next');
+  await pressButton(page, 'Save outfit');
+  await pressButton(page, 'Back');
   await expect(getButton(page, 'Weekend')).toBeVisible();
 });
 
@@ -167,7 +161,7 @@ test('the exported image contains every item and no selection outline', async ({
   await openCollage(page);
   await getCanvasItem(page, 'Red shirt').click();
 
-  await getButton(page, 'Save to device').click();
+  await pressButton(page, 'Save to device');
   await expect(page.getByText('Saved to your photos')).toBeVisible();
 
   const dataUrl = device.events.find((event) => event.type === 'saveImage')?.dataUrl ?? '';

@@ -1,14 +1,15 @@
+import { getButton, pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { createUniquePhotos, createUnreadablePhoto, readPhoto } from '../support/photos';
-import { addFullBodyPhoto, addGalleryPhotos, dragCropCorner, getButton } from '../support/review';
+import { addFullBodyPhoto, addGalleryPhotos, dragCropCorner } from '../support/review';
 
 test('a shirt photo becomes a top with a cutout and no wears', async ({ page, device }) => {
   const account = await device.signIn();
   await addGalleryPhotos(device, [readPhoto('shirt')]);
 
-  await getButton(page, 'Save Navy T-shirt').click();
-  await getButton(page, 'Go to closet').click();
-  await getButton(page, 'Navy T-shirt').click();
+  await pressButton(page, 'Save Navy T-shirt');
+  await pressButton(page, 'Go to closet');
+  await pressButton(page, 'Navy T-shirt');
 
   await expect(page.getByLabel('Wears: 0')).toBeVisible();
   await expect
@@ -75,13 +76,13 @@ test('rotating a saved item’s photo changes only its images', async ({ page, d
   const account = await server.createAccount();
   await account.createItem({ name: 'Oxford shirt', brand: 'Northfield' });
   await device.signIn(account);
-  await getButton(page, 'Oxford shirt').click();
-  await getButton(page, 'More actions').click();
-  await getButton(page, 'Fix photo').click();
-  await getButton(page, 'Crop or rotate').click();
+  await pressButton(page, 'Oxford shirt');
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Fix photo');
+  await pressButton(page, 'Crop or rotate');
 
-  await getButton(page, 'Rotate').click();
-  await getButton(page, 'Cut out again').click();
+  await pressButton(page, 'Rotate');
+  await pressButton(page, 'Cut out again');
 
   await expect
     .poll(() => account.getRecords('item'))
@@ -101,11 +102,11 @@ test('a full-body photo gives a review card for each garment', async ({ page, de
 test('adjusting a garment’s crop moves its box and adds no card', async ({ page, device }) => {
   const account = await device.signIn();
   await addFullBodyPhoto(device, readPhoto('full-body'));
-  await getButton(page, 'Fix photo of Navy T-shirt').click();
-  await getButton(page, 'Adjust the crop').click();
+  await pressButton(page, 'Fix photo of Navy T-shirt');
+  await pressButton(page, 'Adjust the crop');
 
   await dragCropCorner(page, 'Top left corner', -150, -150);
-  await getButton(page, 'Cut out this piece').click();
+  await pressButton(page, 'Cut out this piece');
 
   const getShirt = async () => (await account.getRecords('item')).find((item) => item.category === 'top');
   await expect.poll(getShirt).toMatchObject({ boundingBox: { x: 0, y: 0 } });
@@ -117,8 +118,8 @@ test('a photo with no garments is cropped manually into one item', async ({ page
   await addFullBodyPhoto(device, readPhoto('wall'));
   await expect(page.getByText('No garments found — crop manually')).toBeVisible();
 
-  await getButton(page, 'Crop manually').click();
-  await getButton(page, 'Cut out this piece').click();
+  await pressButton(page, 'Crop manually');
+  await pressButton(page, 'Cut out this piece');
 
   await expect
     .poll(() => account.getRecords('item'))

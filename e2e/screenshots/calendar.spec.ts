@@ -1,14 +1,10 @@
-import type { Page } from '@playwright/test';
 import { getToday } from '../../src/domain/dates';
 import { captureScreen } from '../support/captureScreen';
+import { pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 
 const LONGEST_NAME = 'The outfit for the long weekend away with the entire family!';
 const LONGEST_NOTE = 'Dinner with the whole team after the quarterly review. '.repeat(4).slice(0, 200);
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 test('calendar with history', async ({ page, server, device }) => {
   await device.signIn(await server.createDemoAccount());

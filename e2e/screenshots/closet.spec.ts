@@ -1,16 +1,8 @@
 import type { Page } from '@playwright/test';
 import { LIMITS } from '../../src/domain/limits';
 import { captureScreen } from '../support/captureScreen';
+import { closeSheet, getButton, pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
-
-async function closeSheet(page: Page) {
-  await page.mouse.click(10, 10);
-  await expect(page.getByRole('dialog')).toHaveCount(0);
-}
 
 async function captureSheet(page: Page, buttonName: string | RegExp, screenshotName: string) {
   await pressButton(page, buttonName);
@@ -45,6 +37,13 @@ test('closet', async ({ page, device, server }) => {
   await page.getByRole('button', { name: 'Straight blue jeans' }).click({ delay: 900 });
   await captureScreen(page, 'closet-selection');
   await captureSheet(page, 'Label selected items', 'closet-bulk-edit');
+  await pressButton(page, 'Label selected items');
+  await pressButton(page, 'New label');
+  await captureScreen(page, 'closet-new-label');
+  await page.getByLabel('Label name').fill('To mend');
+  await pressButton(page, 'Add label');
+  await expect(page.getByRole('dialog')).toHaveCount(1);
+  await closeSheet(page);
   await captureSheet(page, 'Move selected items', 'closet-move');
 
   await device.setOffline(true);
@@ -81,6 +80,7 @@ test('closets, labels and archive', async ({ page, device, server }) => {
   await captureScreen(page, 'closets');
   await captureSheet(page, 'New closet', 'closets-new');
   await pressButton(page, 'Actions for Beach house');
+  await captureScreen(page, 'closets-menu');
   await pressButton(page, 'Delete');
   await captureScreen(page, 'closets-delete');
 
@@ -124,4 +124,22 @@ test('longest text', async ({ page, device, server }) => {
   await page.goto(`/items/${itemId}`);
   await pressButton(page, 'Wear today');
   await captureScreen(page, 'item-longest-text');
+});
+
+test('error recovery', async ({ page, device, server }) => {
+  const account = await server.createAccount();
+  await account.createItem({ name: 'Oxford shirt' });
+  // A purchase date that cannot be formatted makes the item screen throw while it renders.
+  await page.route('**/sync?*', async (route) => {
+    const response = await route.fetch();
+    const body = (await response.text()).replaceAll('"purchasedOn":null', '"purchasedOn":"invalid"');
+    await route.fulfill({ response, body });
+  });
+  await device.signIn(account);
+  await pressButton(page, 'Oxford shirt');
+  await expect(getButton(page, 'Reopen Hemline')).toBeVisible();
+  await captureScreen(page, 'error-recovery');
+
+  expect(device.errors.splice(0)).not.toHaveLength(0);
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
 });

@@ -1,7 +1,8 @@
 import type { Browser, Page } from '@playwright/test';
 import { captureScreen } from '../support/captureScreen';
+import { getButton, pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { createShareLink, dragItem, getButton, openOutfit } from '../support/outfits';
+import { createShareLink, dragItem, openOutfit } from '../support/outfits';
 
 const OUTFIT_NAME = 'Friday at the office';
 const LONG_NAME = 'Long weekend in Copenhagen with dinner at the harbor café 🥂';
@@ -34,7 +35,7 @@ test('outfits tab', async ({ page, device, server }) => {
   await page.getByRole('tab', { name: 'Outfits' }).click();
   await captureScreen(page, 'outfits');
 
-  await getButton(page, 'Season').click();
+  await pressButton(page, 'Season');
   await page.getByRole('checkbox', { name: 'Winter' }).click();
   await captureScreen(page, 'outfits-filter-sheet');
 });
@@ -51,9 +52,9 @@ test('no outfits', async ({ page, device }) => {
 
   await account.saveRecord('outfit', { name: OUTFIT_NAME, itemIds });
   await page.reload();
-  await getButton(page, 'Season').click();
+  await pressButton(page, 'Season');
   await page.getByRole('checkbox', { name: 'Winter' }).click();
-  await getButton(page, /^Show/).click();
+  await pressButton(page, /^Show/);
   await captureScreen(page, 'outfits-no-matches');
 });
 
@@ -65,22 +66,22 @@ test('builder', async ({ page, device, server }) => {
   await captureScreen(page, 'outfit-builder');
   await page.getByRole('searchbox', { name: 'Search your items' }).fill('velvet cape');
   await captureScreen(page, 'outfit-builder-no-matches');
-  await getButton(page, 'Show all items').click();
+  await pressButton(page, 'Show all items');
 
-  await getButton(page, 'Next').click();
+  await pressButton(page, 'Next');
   await page.getByRole('checkbox', { name: 'Autumn' }).click();
   await captureScreen(page, 'outfit-builder-details');
   await page.getByRole('textbox', { name: 'Name' }).fill(LONG_NAME);
-  await getButton(page, 'Change items').click();
+  await pressButton(page, 'Change items');
   await pickOneItemPerCategory(page);
   await pickNextItem(page);
   await captureScreen(page, 'outfit-builder-limit');
 
-  await getButton(page, 'Next').click();
-  await getButton(page, 'Save outfit').click();
+  await pressButton(page, 'Next');
+  await pressButton(page, 'Save outfit');
   await expect(page.getByText('Outfit saved')).toBeHidden();
   await captureScreen(page, 'outfit-detail-long-name');
-  await getButton(page, 'Make collage').click();
+  await pressButton(page, 'Make collage');
   await captureScreen(page, 'collage-twelve-items');
 });
 
@@ -97,28 +98,28 @@ test('detail', async ({ page, device, server }) => {
   await captureScreen(page, 'outfit-detail');
   await getButton(page, /, archived$/).evaluate((row) => row.scrollIntoView({ block: 'center' }));
   await captureScreen(page, 'outfit-detail-archived-item');
-  await getButton(page, 'Delete').click();
+  await pressButton(page, 'Delete');
   await captureScreen(page, 'outfit-delete');
-  await getButton(page, 'Cancel').click();
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Back');
 
   await getButton(page, 'Gallery opening, incomplete').scrollIntoViewIfNeeded();
   await captureScreen(page, 'outfits-incomplete');
-  await getButton(page, 'Gallery opening, incomplete').click();
+  await pressButton(page, 'Gallery opening, incomplete');
   await captureScreen(page, 'outfit-detail-incomplete');
 });
 
 test('collage', async ({ page, device, server }) => {
   await device.signIn(await server.createDemoAccount());
   await openOutfit(page, OUTFIT_NAME);
-  await getButton(page, 'Make collage').click();
+  await pressButton(page, 'Make collage');
   await captureScreen(page, 'collage');
   await page.getByRole('radio', { name: 'Sage background' }).click();
   await dragItem(page, 'Brown leather jacket', { x: 6, y: 24 });
   await captureScreen(page, 'collage-selected');
 
   device.permissions.gallery = 'denied';
-  await getButton(page, 'Save to device').click();
+  await pressButton(page, 'Save to device');
   await expect(getButton(page, 'Open settings')).toBeVisible({ timeout: 60_000 });
   await captureScreen(page, 'collage-photos-denied');
 });
@@ -126,20 +127,20 @@ test('collage', async ({ page, device, server }) => {
 test('share link', async ({ browser, page, device, server }) => {
   await device.signIn(await server.createDemoAccount());
   await openOutfit(page, OUTFIT_NAME);
-  await getButton(page, 'Share link').click();
+  await pressButton(page, 'Share link');
   await captureScreen(page, 'share-link-new');
   await device.setOffline(true);
   await captureScreen(page, 'share-link-offline');
   await device.setOffline(false);
   await page.route('**/share', (route) => route.abort(), { times: 1 });
-  await getButton(page, 'Create link').click();
+  await pressButton(page, 'Create link');
   await expect(getButton(page, 'Retry')).toBeVisible({ timeout: 60_000 });
   await captureScreen(page, 'share-link-error');
   await page.reload();
 
   const url = await createShareLink(page);
   await captureScreen(page, 'share-link-active');
-  await getButton(page, 'Revoke link').click();
+  await pressButton(page, 'Revoke link');
   await captureScreen(page, 'share-link-revoke');
 
   await page.goto(url);

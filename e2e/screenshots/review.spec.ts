@@ -1,15 +1,10 @@
 import type { Page } from '@playwright/test';
 import type { Schemas } from '../../src/types/records';
 import { captureScreen } from '../support/captureScreen';
+import { getButton, pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { createUniquePhotos, createUnreadablePhoto, readPhoto } from '../support/photos';
-import {
-  addFullBodyPhoto,
-  addGalleryPhotos,
-  dragCropCorner,
-  getButton,
-  openAddSheet,
-} from '../support/review';
+import { addFullBodyPhoto, addGalleryPhotos, dragCropCorner, openAddSheet } from '../support/review';
 
 test.use({ aiImplementation: 'real' });
 
@@ -37,6 +32,7 @@ test('a batch', async ({ page, device }) => {
     readPhoto('shirt'),
   ]);
   await expect(getButton(page, 'Save all 2')).toBeVisible(PROCESSING_TIMEOUT);
+  await expect(getButton(page, 'Keep original photo')).toBeVisible(PROCESSING_TIMEOUT);
   const releaseProcessing = await holdProcessing(page);
   await addGalleryPhotos(device, [readPhoto('dress')]);
   await expect(page.getByText('Removing background…')).toBeVisible();
@@ -44,22 +40,29 @@ test('a batch', async ({ page, device }) => {
   await releaseProcessing();
   await expect(getButton(page, 'Save all 3')).toBeVisible(PROCESSING_TIMEOUT);
 
-  await getButton(page, 'Select items').click();
+  await pressButton(page, 'Select items');
   await page.getByRole('checkbox').first().click();
   await captureScreen(page, 'review-selection');
-  await getButton(page, 'Close').click();
+  await pressButton(page, 'Close');
 
-  await getButton(page, /^Fix photo of/)
+  await page
+    .getByRole('button', { name: /^Fix photo of/, exact: true })
     .first()
     .click();
   await captureScreen(page, 'review-repair-sheet');
-  await getButton(page, 'Crop or rotate').click();
-  await getButton(page, 'Rotate').click();
+  await pressButton(page, 'Crop or rotate');
+  await pressButton(page, 'Rotate');
   await dragCropCorner(page, 'Top left corner', 40, 30);
   await captureScreen(page, 'review-crop');
-  await getButton(page, 'Close').click();
+  await pressButton(page, 'Close');
+  await captureScreen(page, 'review-crop-discard');
+  await pressButton(page, 'Discard changes');
 
-  await getButton(page, 'Discard photo').click();
+  await pressButton(page, /^Edit /);
+  await captureScreen(page, 'review-item-editor');
+  await pressButton(page, 'Close');
+
+  await pressButton(page, 'Discard photo');
   const [item] = (await account.getRecords('item')).filter(({ status }) => status === 'review');
   await account.saveRecord(
     'item',
@@ -74,7 +77,7 @@ test('a batch', async ({ page, device }) => {
   await addGalleryPhotos(device, [readPhoto('jacket')]);
   await expect(getButton(page, 'Save all 4')).toBeVisible(PROCESSING_TIMEOUT);
   await captureScreen(page, 'review-longest-text-and-duplicate');
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
   await captureScreen(page, 'review-banner');
 });
 
@@ -82,9 +85,9 @@ test('a saved item’s new photo', async ({ page, device, server }) => {
   const account = await server.createAccount();
   await account.createItem({ name: 'Oxford shirt' });
   await device.signIn(account);
-  await getButton(page, 'Oxford shirt').click();
-  await getButton(page, 'More actions').click();
-  await getButton(page, 'Fix photo').click();
+  await pressButton(page, 'Oxford shirt');
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Fix photo');
   await device.setOffline(true);
   await device.pickPhotos(getButton(page, 'Replace from gallery'), [readPhoto('wall')]);
   await captureScreen(page, 'review-repair-offline');
@@ -107,12 +110,12 @@ test('waiting and refused photos', async ({ page, device }) => {
   await captureScreen(page, 'review-offline');
 
   for (const remainingCount of [2, 1, 0]) {
-    await getButton(page, 'Discard photo').first().click();
+    await page.getByRole('button', { name: 'Discard photo', exact: true }).first().click();
     await expect(page.getByRole('listitem')).toHaveCount(remainingCount);
   }
   await captureScreen(page, 'review-empty');
 
-  await getButton(page, 'Go to closet').click();
+  await pressButton(page, 'Go to closet');
   device.permissions.camera = 'denied';
   const photos = await createUniquePhotos(page, 25);
   await openAddSheet(page);
@@ -124,7 +127,7 @@ test('a full-body photo', async ({ page, device }) => {
   await device.signIn();
   const releaseProcessing = await holdProcessing(page);
   await openAddSheet(page);
-  await getButton(page, 'Full-body photo').click();
+  await pressButton(page, 'Full-body photo');
   await captureScreen(page, 'review-full-body-tips');
   await device.pickPhotos(getButton(page, 'Choose from gallery'), [readPhoto('full-body')]);
   await expect(page.getByText('Finding your garments…')).toBeVisible();
@@ -134,16 +137,16 @@ test('a full-body photo', async ({ page, device }) => {
   await captureScreen(page, 'review-full-body-group');
 
   await page.route('**/media/*', (route) => route.abort());
-  await getButton(page, 'Add a missed item').click();
+  await pressButton(page, 'Add a missed item');
   await expect(page.getByText('We couldn’t load the photo')).toBeVisible();
   await captureScreen(page, 'review-crop-error');
   await page.unrouteAll();
-  await getButton(page, 'Retry').click();
+  await pressButton(page, 'Retry');
   await expect(getButton(page, 'Cut out this piece')).toBeVisible();
   await captureScreen(page, 'review-full-body-missed-item');
-  await getButton(page, 'Close').click();
+  await pressButton(page, 'Close');
 
-  await getButton(page, /^Save all/).click();
+  await pressButton(page, /^Save all/);
   await addFullBodyPhoto(device, readPhoto('wall'));
   await expect(getButton(page, 'Crop manually')).toBeVisible(PROCESSING_TIMEOUT);
   await captureScreen(page, 'review-full-body-nothing-found');

@@ -1,15 +1,6 @@
-import type { Page } from '@playwright/test';
 import { captureScreen } from '../support/captureScreen';
+import { closeSheet, pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-async function closeSheet(page: Page): Promise<void> {
-  await page.mouse.click(195, 20);
-  await expect(page.getByRole('dialog')).toBeHidden();
-}
 
 test('settings and privacy', async ({ page, server, device }) => {
   await device.signIn(await server.createDemoAccount());
@@ -30,6 +21,13 @@ test('settings and privacy', async ({ page, server, device }) => {
 
   await pressButton(page, 'Privacy');
   await captureScreen(page, 'settings-privacy');
+
+  await pressButton(page, 'Back');
+  await page.unrouteAll();
+  await pressButton(page, 'Delete account');
+  await pressButton(page, 'Delete my account');
+  await expect(page.getByText('Your account has been deleted.')).toBeVisible();
+  await captureScreen(page, 'settings-deleted');
 });
 
 test('export', async ({ page, device }) => {

@@ -25,6 +25,11 @@ test('sign-in', async ({ page, server, device }) => {
   await expect(page.getByText('Link expired')).toBeVisible();
   await captureScreen(page, 'sign-in-link-expired');
 
+  await page.route('**/auth/verify', () => {}, { times: 1 });
+  await page.goto('/sign-in?token=pending');
+  await expect(page.getByText('Signing you in')).toBeVisible();
+  await captureScreen(page, 'sign-in-verifying');
+
   await page.route('**/auth/verify', (route) => route.abort(), { times: 1 });
   await device.openSignInLink(await server.getSignInLink(email));
   await expect(page.getByText('We couldn’t sign you in')).toBeVisible();

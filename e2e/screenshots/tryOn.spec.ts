@@ -1,13 +1,12 @@
 import type { Page } from '@playwright/test';
 import type { TryOnJob } from '../../src/types/records';
 import { captureScreen } from '../support/captureScreen';
+import { pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { readPhoto } from '../support/photos';
 import { addPersonPhoto, completeTryOns, openTryOn, pickTryOnItem } from '../support/tryOn';
 
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
+test.use({ aiImplementation: 'real' });
 
 /** Shows every try-on job that the device pulls with `fields`, to hold a state that passes quickly. */
 async function overrideJobs(page: Page, fields: Partial<TryOnJob>) {
@@ -36,6 +35,7 @@ test('try-on', async ({ page, server, device }) => {
   await pressButton(page, /What to wear/);
   await captureScreen(page, 'try-on-source');
   await pressButton(page, 'Use an outfit');
+  await captureScreen(page, 'try-on-outfits');
   await pressButton(page, 'Friday at the office');
   await captureScreen(page, 'try-on-ready');
   await pressButton(page, /What to wear/);
@@ -44,7 +44,7 @@ test('try-on', async ({ page, server, device }) => {
   await pressButton(page, /^Done/);
 
   await pressButton(page, 'Generate');
-  await expect(page.getByRole('slider')).toBeVisible();
+  await expect(page.getByRole('slider')).toBeVisible({ timeout: 120_000 });
   await captureScreen(page, 'try-on-result');
   device.permissions.gallery = 'denied';
   await pressButton(page, 'Save to gallery');

@@ -1,19 +1,15 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-
-/** The last match is the one on the top screen or in the open sheet. */
-export function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true }).last();
-}
+import { pressButton } from './controls';
 
 export async function openOutfit(page: Page, name: string | RegExp): Promise<void> {
   await page.getByRole('tab', { name: 'Outfits' }).click();
-  await getButton(page, name).click();
+  await pressButton(page, name);
 }
 
 /** Creates the open outfit's link, leaves its sheet open, and returns the URL. */
 export async function createShareLink(page: Page): Promise<string> {
-  await getButton(page, 'Share link').click();
-  await getButton(page, 'Create link').click();
+  await pressButton(page, 'Share link');
+  await pressButton(page, 'Create link');
   const url = page.getByRole('dialog').getByText(/\/s\/[\w-]{22}$/);
   await expect(url).toBeVisible({ timeout: 60_000 });
   return url.innerText();

@@ -1,14 +1,11 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
+import { getButton, pressButton } from './controls';
 import type { Device } from './device';
 import type { Photo } from './photos';
 
-export function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
-
 /** Opens the add sheet from the closet, whether it is empty or not, or from Review. */
 export async function openAddSheet(page: Page): Promise<void> {
-  await getButton(page, /^Add (items|more photos)$/).click();
+  await pressButton(page, /^Add (items|more photos)$/);
 }
 
 export async function addGalleryPhotos(device: Device, photos: Photo[]): Promise<void> {
@@ -18,7 +15,7 @@ export async function addGalleryPhotos(device: Device, photos: Photo[]): Promise
 
 export async function addFullBodyPhoto(device: Device, photo: Photo): Promise<void> {
   await openAddSheet(device.page);
-  await getButton(device.page, 'Full-body photo').click();
+  await pressButton(device.page, 'Full-body photo');
   await device.pickPhotos(getButton(device.page, 'Choose from gallery'), [photo]);
 }
 
