@@ -50,7 +50,12 @@ export function PersonPhotoBox(): ReactElement {
         onPress={() => setIsSheetOpen(true)}
       >
         {photo && (
-          <StoredImage imageKey={photo.imageKey} contentFit="cover" style={StyleSheet.absoluteFill} />
+          <StoredImage
+            imageKey={photo.imageKey}
+            contentFit="cover"
+            contentPosition="top"
+            style={StyleSheet.absoluteFill}
+          />
         )}
       </SelectionBox>
       <PersonPhotoSheet

@@ -63,7 +63,12 @@ export function PersonPhotoSheet({ isOpen, onAddPhoto, onClose }: Props): ReactE
                   aria-checked={photo.id === selectedPhoto?.id}
                   onPress={() => choosePhoto(photo)}
                 >
-                  <StoredImage imageKey={photo.imageKey} contentFit="cover" style={styles.photo} />
+                  <StoredImage
+                    imageKey={photo.imageKey}
+                    contentFit="cover"
+                    contentPosition="top"
+                    style={styles.photo}
+                  />
                   <SelectionMark isSelected={photo.id === selectedPhoto?.id} style={styles.mark} />
                 </Touchable>
                 <IconButton

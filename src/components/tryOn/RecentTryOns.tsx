@@ -39,6 +39,7 @@ export function RecentTryOns({ jobs, onPressJob }: Props): ReactElement {
               <StoredImage
                 imageKey={job.resultImageKey ?? job.personImageKey}
                 contentFit="cover"
+                contentPosition="top"
                 style={[StyleSheet.absoluteFill, job.status !== 'done' && styles.faded]}
               />
               {isTryOnPending(job) && <ActivityIndicator color={colors.textPrimary} />}
