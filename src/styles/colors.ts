@@ -6,7 +6,7 @@ export const colors = {
   tile: '#F1EEE6',
   border: '#ECE8DE',
   borderStrong: '#D9D3C4',
-  /** The edge or track of an unselected control, with a contrast of 3:1 or more on every ground. */
+  /** The outline of an unselected control, with a contrast of 3:1 or more on every ground. */
   control: '#8C8472',
   textPrimary: '#1F1D1A',
   textSecondary: '#6B6353',

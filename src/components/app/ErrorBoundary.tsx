@@ -21,7 +21,7 @@ export class ErrorBoundary extends Component<Props, State> {
     return (
       <Screen>
         <EmptyState
-          icon="needle"
+          icon="content-cut"
           title="Something came unstitched"
           message="Hemline hit a problem. Your closet and your saved changes are safe."
           action={{ label: 'Reopen Hemline', onPress: () => this.setState({ hasError: false }) }}

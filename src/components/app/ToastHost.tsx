@@ -3,6 +3,7 @@ import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSession } from '../../stores/useSession';
 import { useCurrentToast, useToast } from '../../stores/useToast';
 import { colors } from '../../styles/colors';
 import { radii, shadows, sizes, spacing } from '../../styles/metrics';
@@ -15,6 +16,7 @@ const BOTTOM_CLEARANCE = sizes.button + spacing.xl;
 export function ToastHost(): ReactElement | null {
   const toast = useCurrentToast();
   const { pressToastAction } = useToast();
+  const isSignedOut = useSession().status === 'signedOut';
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
@@ -23,11 +25,16 @@ export function ToastHost(): ReactElement | null {
 
   if (!toast) return null;
   const bottomInset = Math.max(insets.bottom, spacing.md);
+  // The sign-in form is where the toast would be, so there it covers the artwork instead.
+  const position = isSignedOut
+    ? { top: insets.top + spacing.xxl }
+    : { bottom: bottomInset + BOTTOM_CLEARANCE };
   return (
     <KeyboardStickyView
+      enabled={!isSignedOut}
       offset={{ opened: bottomInset - spacing.md }}
       pointerEvents="box-none"
-      style={[styles.container, { bottom: bottomInset + BOTTOM_CLEARANCE }]}
+      style={[styles.container, position]}
     >
       <Animated.View
         key={toast.id}

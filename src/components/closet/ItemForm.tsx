@@ -24,10 +24,10 @@ type Props = { editor: ItemEditor };
 export function ItemForm({ editor: { draft, priceError, updateDraft } }: Props): ReactElement {
   const closets = useClosets();
   const [isChoosingCurrency, setIsChoosingCurrency] = useState(false);
-  // A type that only repeats its category, such as "Shoes", adds no choice.
-  const typeChoices = GARMENT_TYPES_BY_CATEGORY[draft.category]
-    .filter((garmentType) => garmentType !== draft.category)
-    .map((value) => ({ value, label: formatTerm(value) }));
+  const typeChoices = GARMENT_TYPES_BY_CATEGORY[draft.category].map((value) => ({
+    value,
+    label: formatTerm(value),
+  }));
 
   function selectCategory(category: Category): void {
     if (category !== draft.category) updateDraft({ category, garmentType: null });
@@ -38,15 +38,17 @@ export function ItemForm({ editor: { draft, priceError, updateDraft } }: Props):
       <Field label="Category">
         <ChoiceChips choices={CATEGORY_CHOICES} selectedValues={[draft.category]} onToggle={selectCategory} />
       </Field>
-      <Field label="Type">
-        <ChoiceChips
-          choices={typeChoices}
-          selectedValues={draft.garmentType ? [draft.garmentType] : []}
-          onToggle={(garmentType) =>
-            updateDraft({ garmentType: garmentType === draft.garmentType ? null : garmentType })
-          }
-        />
-      </Field>
+      {typeChoices.length > 1 && (
+        <Field label="Type">
+          <ChoiceChips
+            choices={typeChoices}
+            selectedValues={draft.garmentType ? [draft.garmentType] : []}
+            onToggle={(garmentType) =>
+              updateDraft({ garmentType: garmentType === draft.garmentType ? null : garmentType })
+            }
+          />
+        </Field>
+      )}
       <ColorPicker selectedColors={draft.colors} onChange={(colors) => updateDraft({ colors })} />
       <SeasonOccasionFields seasons={draft.seasons} occasions={draft.occasions} onChange={updateDraft} />
       <Field label="Labels">

@@ -41,7 +41,7 @@ export function Button({
   accessibilityLabel,
   style,
 }: Props): ReactElement {
-  const isFadedWhenDisabled = variant === 'neutral' || variant === 'text';
+  const isFadedWhenDisabled = size !== 'large' || variant === 'neutral' || variant === 'text';
   const { backgroundColor, contentColor } =
     isDisabled && !isFadedWhenDisabled ? DISABLED_COLORS : VARIANTS[variant];
   return (

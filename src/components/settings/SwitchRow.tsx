@@ -8,9 +8,10 @@ import { radii, spacing } from '../../styles/metrics';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
 
-const THUMB_SIZE = 24;
+const THUMB_SIZE = 22;
 const THUMB_TRAVEL = 20;
-const TRACK_PADDING = 3;
+const TRACK_BORDER_WIDTH = 1.5;
+const TRACK_PADDING = 2.5;
 const ANIMATION_DURATION_MS = 150;
 
 type Props = { label: string; accessibilityLabel: string; isOn: boolean; onChange: (isOn: boolean) => void };
@@ -38,7 +39,7 @@ export function SwitchRow({ label, accessibilityLabel, isOn, onChange }: Props):
         {label}
       </AppText>
       <View style={[styles.track, isOn && styles.activeTrack]}>
-        <Animated.View style={[styles.thumb, thumbStyle]} />
+        <Animated.View style={[styles.thumb, isOn && styles.activeThumb, thumbStyle]} />
       </View>
     </Touchable>
   );
@@ -53,18 +54,21 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
   },
   track: {
-    width: THUMB_SIZE + THUMB_TRAVEL + 2 * TRACK_PADDING,
+    width: THUMB_SIZE + THUMB_TRAVEL + 2 * (TRACK_PADDING + TRACK_BORDER_WIDTH),
     padding: TRACK_PADDING,
     borderRadius: radii.round,
-    backgroundColor: colors.control,
+    borderWidth: TRACK_BORDER_WIDTH,
+    borderColor: colors.control,
+    backgroundColor: colors.tile,
   },
-  activeTrack: { backgroundColor: colors.textPrimary },
+  activeTrack: { borderColor: colors.textPrimary, backgroundColor: colors.textPrimary },
   thumb: {
     width: THUMB_SIZE,
     height: THUMB_SIZE,
     borderRadius: radii.round,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.control,
   },
+  activeThumb: { backgroundColor: colors.surface },
 });
 
 export const switchRowStyle = styles.row;

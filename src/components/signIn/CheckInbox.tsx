@@ -25,13 +25,12 @@ export function CheckInbox({ signInEmail, sentAt, children }: Props): ReactEleme
   useBackButton(true, editEmail);
 
   return (
-    <EmptyState
-      icon="email-fast-outline"
-      title="Check your inbox"
-      message="Open the link on this phone within 15 minutes. We sent it to"
-    >
+    <EmptyState icon="email-fast-outline" title="Check your inbox" message="We sent a sign-in link to">
       <AppText variant="bodyStrong" isCentered style={styles.email}>
         {email.trim()}
+      </AppText>
+      <AppText color="textSecondary" isCentered>
+        Open it on this phone within 15 minutes.
       </AppText>
       <View style={styles.actions}>
         {sendError && <Banner tone="danger" icon="alert-circle-outline" message={sendError} />}
@@ -49,6 +48,6 @@ export function CheckInbox({ signInEmail, sentAt, children }: Props): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  email: { alignSelf: 'stretch', marginTop: -spacing.xs },
+  email: { alignSelf: 'stretch', marginVertical: -spacing.xs },
   actions: { alignSelf: 'stretch', gap: spacing.sm, marginTop: spacing.xl },
 });

@@ -118,14 +118,14 @@ export function CalendarEntryEditorScreen({
                   size="medium"
                   label="Choose an outfit"
                   onPress={() => setOpenPicker('outfit')}
-                  style={layoutStyles.fill}
+                  style={layoutStyles.grow}
                 />
                 <Button
                   variant="neutral"
                   size="medium"
                   label="Pick items"
                   onPress={() => setOpenPicker('items')}
-                  style={layoutStyles.fill}
+                  style={layoutStyles.grow}
                 />
               </View>
             </>
