@@ -38,17 +38,15 @@ export function ItemForm({ editor: { draft, priceError, updateDraft } }: Props):
       <Field label="Category">
         <ChoiceChips choices={CATEGORY_CHOICES} selectedValues={[draft.category]} onToggle={selectCategory} />
       </Field>
-      {typeChoices.length > 1 && (
-        <Field label="Type">
-          <ChoiceChips
-            choices={typeChoices}
-            selectedValues={draft.garmentType ? [draft.garmentType] : []}
-            onToggle={(garmentType) =>
-              updateDraft({ garmentType: garmentType === draft.garmentType ? null : garmentType })
-            }
-          />
-        </Field>
-      )}
+      <Field label="Type">
+        <ChoiceChips
+          choices={typeChoices}
+          selectedValues={draft.garmentType ? [draft.garmentType] : []}
+          onToggle={(garmentType) =>
+            updateDraft({ garmentType: garmentType === draft.garmentType ? null : garmentType })
+          }
+        />
+      </Field>
       <ColorPicker selectedColors={draft.colors} onChange={(colors) => updateDraft({ colors })} />
       <SeasonOccasionFields seasons={draft.seasons} occasions={draft.occasions} onChange={updateDraft} />
       <Field label="Labels">
