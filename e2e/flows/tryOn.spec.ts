@@ -34,6 +34,6 @@ test('the sixth try-on of a day is blocked with the limit and its reset time', a
 
   await page.getByRole('button', { name: 'Generate' }).click();
 
-  await expect(page.getByRole('dialog')).toContainText(/today’s 5 try-ons\. The limit resets .*12:00/);
+  await expect(page.getByRole('dialog')).toContainText(/today’s 5 try-ons\. The limit resets at midnight/);
   expect(await account.getRecords('tryOnJob')).toHaveLength(5);
 });

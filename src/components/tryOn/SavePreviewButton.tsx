@@ -19,10 +19,12 @@ export function SavePreviewButton({ imageKey }: Props): ReactElement {
     const { photoFiles, gallery } = services;
     setIsSaving(true);
     try {
-      // The gallery needs a file name with an extension, which a cached image lacks.
+      // The gallery takes the format from the extension, which is .webp for every cached image.
       const cachedUri = await imageCache.getLocalUri(imageKey);
       const { path } = await photoFiles.preparePhoto(cachedUri, getUserDirectories(userId).temporary);
-      if ((await gallery.saveImage(photoFiles.getUri(path))) === 'denied') return setIsGalleryDenied(true);
+      const result = await gallery.saveImage(photoFiles.getUri(path));
+      await photoFiles.deleteFile(path);
+      if (result === 'denied') return setIsGalleryDenied(true);
       playSuccessHaptic();
       showToast({ message: 'Saved to your photos' });
     } catch {

@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { addHours, startOfTomorrow } from 'date-fns';
 import { createErrorResponse, type FakeApi } from '../../../test/createFakeApi';
 import { pressButton, typeText } from '../../../test/interactions';
 import {
@@ -199,7 +200,7 @@ describe('the chat', () => {
   });
 
   it('gives the reset time at the daily limit', async () => {
-    const resetsAt = new Date(Date.now() + 3_600_000).toISOString();
+    const resetsAt = addHours(startOfTomorrow(), 3).toISOString();
     await renderStylist({
       arrange: (api) =>
         api.handle('POST /chat', () => createErrorResponse(429, 'chat_limit_reached', resetsAt)),
@@ -207,7 +208,9 @@ describe('the chat', () => {
 
     await pressButton('My trends');
 
-    expect(await screen.findByText(/50 stylist messages\. You can ask again .* at \d/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/50 stylist messages\. You can ask again tomorrow at 3:00/),
+    ).toBeOnTheScreen();
   });
 
   it('asks once about the item of "Style this"', async () => {

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { startOfTomorrow } from 'date-fns';
 import { createErrorResponse, type FakeApi } from '../../../test/createFakeApi';
 import { pressButton, pressCheckbox } from '../../../test/interactions';
 import {
@@ -12,7 +13,7 @@ import { renderApp, type TestApp } from '../../../test/renderApp';
 
 type TryOnBody = { id: string; personImageKey: string; itemIds: string[] };
 
-const RESETS_AT = new Date(Date.now() + 3_600_000).toISOString();
+const RESETS_AT = startOfTomorrow().toISOString();
 const shirt = createItem({ name: 'Blue shirt', category: 'top' });
 const photo = createPersonPhoto();
 
@@ -94,7 +95,7 @@ it('explains the daily limit and when it resets', async () => {
 
   await pressButton('Generate');
 
-  expect(await screen.findByText(/today’s 5 try-ons\. The limit resets .*\d/)).toBeOnTheScreen();
+  expect(await screen.findByText(/today’s 5 try-ons\. The limit resets at midnight/)).toBeOnTheScreen();
 });
 
 it('retries a failed request under the same id, so that it counts once', async () => {

@@ -59,7 +59,8 @@ export function answerTrends({ garments }: Conversation): StylistReply {
   const lines = [
     describePalette(garments),
     `you own more ${describeCategories(garments, 2)} than anything else`,
-    occasionCount && `${formatShare(occasionCount[1], garments)} of it is tagged “${occasionCount[0]}”`,
+    occasionCount &&
+      `${formatShare(occasionCount[1], garments)} of your pieces are tagged “${occasionCount[0]}”`,
     ...describeWear(garments),
   ].filter((line) => line !== undefined);
   return createTextReply(
