@@ -154,8 +154,9 @@ it('keeps the worker running when the outcome of a job cannot be recorded', asyn
   await runCommand('migrate', { DATABASE_URL: databaseUrl });
   await withConnection(databaseUrl, (client) =>
     client.query(`
-      create function refuse() returns trigger language plpgsql as 'begin raise exception ''refused''; end';
-      create trigger refuse before delete on graphile_worker._private_jobs for each row execute function refuse();
+      create function raise_error() returns trigger language plpgsql as 'begin raise exception ''refused''; end';
+      create trigger reject_deletion before delete on graphile_worker._private_jobs
+        for each row execute function raise_error();
       select graphile_worker.add_job('purge_deleted_accounts')`),
   );
 

@@ -33,7 +33,7 @@ export function createWardrobe(context: StylistContext): Wardrobe {
   return { ...context, garments: context.items.map((item) => createGarment(item, context.today)) };
 }
 
-function memoize<Value extends object>(computeValue: () => Value): () => Value {
+function memoizeValue<Value extends object>(computeValue: () => Value): () => Value {
   let value: Value | undefined;
   return () => (value ??= computeValue());
 }
@@ -74,11 +74,11 @@ function getNextSubject(conversation: Conversation, intent: Intent): ItemReferen
 
 /** The state after `question` and a reply that suggested `outfit`, which is empty for a text reply. */
 function appendExchange(conversation: Conversation, question: string, outfit: Garment[]): Conversation {
-  const getIntent = memoize(() => parseIntent(question, conversation));
+  const getIntent = memoizeValue(() => parseIntent(question, conversation));
   return {
     ...conversation,
     ...(outfit.length > 0 && { outfits: [...conversation.outfits, outfit], getCurrentOutfit: () => outfit }),
-    getRequest: memoize(() => getNextRequest(conversation, getIntent(), outfit)),
+    getRequest: memoizeValue(() => getNextRequest(conversation, getIntent(), outfit)),
     getSubject: () => getNextSubject(conversation, getIntent()),
     getLastIntent: getIntent,
   };
@@ -92,7 +92,7 @@ export function replayConversation(context: StylistContext): Conversation {
     ...wardrobe,
     closetIndex: createClosetIndex(wardrobe.garments),
     outfits: [],
-    getCurrentOutfit: memoize(() => planOutfit(DEFAULT_REQUEST, wardrobe).outfit),
+    getCurrentOutfit: memoizeValue(() => planOutfit(DEFAULT_REQUEST, wardrobe).outfit),
     getRequest: () => DEFAULT_REQUEST,
     getSubject: () => undefined,
     getLastIntent: () => undefined,
