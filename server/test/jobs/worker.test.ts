@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
-import { failAbandonedItemsJob, processItemJob } from '../../src/items/jobs.ts';
+import { failAbandonedItemsJob } from '../../src/items/jobs.ts';
 import { recordHeartbeat, unlockAbandonedJobs } from '../../src/jobs/heartbeat.ts';
 import { startWorker } from '../../src/jobs/worker.ts';
 import { addPhoto, pullRecords } from '../support/apiCalls.ts';
@@ -75,21 +75,25 @@ describe('recovery', () => {
 
   it('processes a photo that a live but idle worker holds without knowing it', async () => {
     const { pool, dependencies } = user.server;
-    vi.spyOn(processItemJob, 'run').mockImplementationOnce(async () => {
-      // A copy of the running job stays behind, locked by the same pool.
-      await pool.query(
-        `insert into graphile_worker._private_jobs (task_id, payload, locked_by, locked_at)
-         select task_id, payload, locked_by, now() - interval '31 seconds' from graphile_worker._private_jobs
-         where key like 'process_item:%'`,
-      );
-    });
+    await addPhotoWithLockedJob({ secondsAgo: 0, attempts: 1 });
     await addPhoto(user);
+    vi.spyOn(dependencies.garmentAnalyzer, 'analyzeGarment').mockImplementationOnce(async () => {
+      // The first photo's lock passes to the pool that is running the second.
+      await pool.query(
+        `update graphile_worker._private_jobs as held
+         set locked_by = running.locked_by, locked_at = now() - interval '31 seconds'
+         from graphile_worker.jobs as running
+         where held.locked_by = $1 and running.task_identifier = 'process_item' and running.id <> held.id`,
+        [WORKER_POOL_ID],
+      );
+      return null;
+    });
 
     const worker = await startWorker(dependencies);
     onTestFinished(() => worker.stop());
-    await waitUntil('the photo is done', async () => !(await getStatuses()).includes('processing'));
+    await waitUntil('both photos are done', async () => !(await getStatuses()).includes('processing'));
 
-    expect(await getStatuses()).toEqual(['review']);
+    expect((await getStatuses()).sort()).toEqual(['failed', 'review']);
   });
 
   it('leaves a photo that is waiting in the queue', async () => {
