@@ -20,6 +20,8 @@ from human_parser.dataset import (
 INPUT_SIZE = (INPUT_WIDTH, INPUT_HEIGHT)
 SKIN_TAG = 41
 HAIR_TAG = 19
+BAG_TAGS = (2, 33)
+PASTED_BAG_PROBABILITY = 0.3
 UNRECOLORED_TAGS = (0, SKIN_TAG, HAIR_TAG)
 DEEP_SKIN_GAIN = np.array([0.36, 0.29, 0.27])
 
@@ -92,7 +94,7 @@ def vary_lighting(pixels: FloatArray) -> FloatArray:
     gains = np.array([1 + warmth, 1, 1 - warmth], dtype=np.float32) * exposure
     lit = np.clip(pixels, 0, 1) ** random.uniform(0.75, 1.3) * gains
     if is_dim:
-        lit += np.random.default_rng().standard_normal(lit.shape, dtype=np.float32) * 0.012
+        lit += np.random.default_rng(random.getrandbits(32)).normal(0, 0.012, lit.shape)
     return np.clip(lit, 0, 1).astype(np.float32)
 
 
@@ -131,13 +133,28 @@ def draw_phone(pixels: FloatArray, matte: FloatArray, tags: ByteArray) -> None:
         pixels[hand], matte[hand], tags[hand] = skin_pixels.mean(axis=0), 1, SKIN_TAG
 
 
-def augment_person(photo: PersonPhoto) -> Sample:
-    """Return one randomly augmented view of `photo`."""
+def sample_view(photo: PersonPhoto) -> tuple[FloatArray, ByteArray]:
+    """Return the pixels and tags of a random crop of `photo`."""
     transform = sample_crop_transform(photo)
     affine = Image.Transform.AFFINE
     image = photo.image.transform(INPUT_SIZE, affine, transform, Image.Resampling.BILINEAR)
     tags = np.array(photo.tags.transform(INPUT_SIZE, affine, transform))
-    pixels = recolor_regions(convert_to_floats(image), tags)
+    return convert_to_floats(image), tags
+
+
+def paste_bag(pixels: FloatArray, tags: ByteArray, bag_source: PersonPhoto) -> None:
+    """Copy the bag of `bag_source`, if it has one, to the same position, in place."""
+    source_pixels, source_tags = sample_view(bag_source)
+    is_bag = np.isin(source_tags, BAG_TAGS)
+    pixels[is_bag], tags[is_bag] = source_pixels[is_bag], source_tags[is_bag]
+
+
+def augment_person(photo: PersonPhoto, bag_source: PersonPhoto) -> Sample:
+    """Return one randomly augmented view of `photo`, sometimes with the bag of `bag_source`."""
+    pixels, tags = sample_view(photo)
+    if random.random() < PASTED_BAG_PROBABILITY:
+        paste_bag(pixels, tags, bag_source)
+    pixels = recolor_regions(pixels, tags)
     matte = create_imperfect_matte(tags)
     if random.random() < 0.2:
         draw_phone(pixels, matte, tags)

@@ -1,9 +1,8 @@
-"""Trains the human parser on the CPU for a fixed time, saving a checkpoint as it goes."""
+"""Trains the human parser from scratch on the CPU, saving a checkpoint as it goes."""
 
 import argparse
 import logging
 import random
-import time
 from dataclasses import dataclass
 from pathlib import Path
 
@@ -109,15 +108,17 @@ def parse_arguments() -> argparse.Namespace:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("data_directory", type=Path)
     parser.add_argument("checkpoint", type=Path)
-    parser.add_argument("--initial-checkpoint", type=Path)
-    parser.add_argument("--minutes", type=float, default=30)
+    parser.add_argument("--steps", type=int, default=16000)
+    parser.add_argument("--seed", type=int, default=0)
     parser.add_argument("--threads", type=int, default=2)
     parser.add_argument("--learning-rate", type=float, default=0.005)
     return parser.parse_args()
 
 
 def train_network(arguments: argparse.Namespace) -> None:
-    """Train until `arguments.minutes` have passed, with a linearly decaying learning rate."""
+    """Train for `arguments.steps` batches, with a linearly decaying learning rate."""
+    random.seed(arguments.seed)
+    torch.manual_seed(arguments.seed)
     torch.set_num_threads(arguments.threads)
     photos, holdout_photos = load_person_photos(arguments.data_directory)
     cutout_paths = list_garment_cutouts(arguments.data_directory)
@@ -125,8 +126,6 @@ def train_network(arguments: argparse.Namespace) -> None:
     holdout = create_batch([crop_person(photo) for photo in holdout_photos], tag_labels)
 
     network = HumanParser()
-    if arguments.initial_checkpoint:
-        network.load_state_dict(torch.load(arguments.initial_checkpoint))
     matrices = {
         name: parameter
         for name, parameter in network.named_parameters()
@@ -137,9 +136,12 @@ def train_network(arguments: argparse.Namespace) -> None:
         parameter for name, parameter in network.named_parameters() if name not in matrices
     )
 
-    start_time, step = time.monotonic(), 0
-    while (progress := (time.monotonic() - start_time) / (arguments.minutes * 60)) < 1:
-        samples = [augment_person(photo) for photo in random.sample(photos, BATCH_SIZE)]
+    for step in range(1, arguments.steps + 1):
+        progress = step / arguments.steps
+        samples = [
+            augment_person(photo, bag_source=random.choice(photos))
+            for photo in random.sample(photos, BATCH_SIZE)
+        ]
         if random.random() < NEGATIVE_BATCH_PROBABILITY:
             samples[0] = create_negative_sample(random.choice(photos), random.choice(cutout_paths))
         loss = compute_loss(network, create_batch(samples, tag_labels))
@@ -149,13 +151,12 @@ def train_network(arguments: argparse.Namespace) -> None:
         adam.param_groups[0]["lr"] = learning_rate
         adam.step()
         muon.update_kernels(learning_rate * MUON_LEARNING_RATE_RATIO)
-        step += 1
         if step % CHECKPOINT_INTERVAL_STEPS == 0:
             torch.save(network.state_dict(), arguments.checkpoint)
             scores = measure_label_iou(network, holdout)
             logger.info("step %d (%.0f%%), holdout IoU %s", step, progress * 100, scores)
     torch.save(network.state_dict(), arguments.checkpoint)
-    logger.info("finished at step %d, holdout IoU %s", step, measure_label_iou(network, holdout))
+    logger.info("finished, holdout IoU %s", measure_label_iou(network, holdout))
 
 
 if __name__ == "__main__":
