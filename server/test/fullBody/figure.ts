@@ -20,6 +20,7 @@ export const FIGURE_COLORS = {
   bottom: [30, 50, 120],
   outerwear: [40, 130, 130],
   shoes: [120, 120, 20],
+  bag: [255, 0, 255],
 } satisfies Partial<Record<Label, Rgb>>;
 
 type FigureLabel = keyof typeof FIGURE_COLORS;

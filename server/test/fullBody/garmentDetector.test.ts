@@ -87,6 +87,14 @@ describe('detectGarments', () => {
     expect((boundingBox.y + boundingBox.height) * FIGURE_HEIGHT).toBeLessThan(300);
   });
 
+  it('keeps only the largest piece of a bag', async () => {
+    const photo = await drawFigurePhoto(drawShape('bag', 'M110 150h50v50h-50zM104 420h30v40h-30z'));
+
+    const { boundingBox } = await detectGarment('bag', photo);
+
+    expect((boundingBox.y + boundingBox.height) * FIGURE_HEIGHT).toBeLessThan(220);
+  });
+
   it('keeps a small print inside the garment', async () => {
     const photo = await drawFigurePhoto(drawShape('shoes', 'M140 200h14v14h-14z'));
 

@@ -84,7 +84,9 @@ export function findGarmentRegions(
     labelMap.data.length - countPixels(labelMap, OUTSIDE_MATTE) - countPixels(labelMap, LABEL.background);
   const hasDress = countPixels(labelMap, LABEL.dress) > MIN_AREA_FRACTION.dress * personArea;
   return GARMENT_LABELS.flatMap((label) => {
-    const pieces = removeSmallComponents(selectLabels(labelMap, [label]), 1, MIN_COMPONENT_AREA_RATIO);
+    // A bag is one piece, and the parser also gives its label to patches elsewhere.
+    const minAreaRatio = label === 'bag' ? 1 : MIN_COMPONENT_AREA_RATIO;
+    const pieces = removeSmallComponents(selectLabels(labelMap, [label]), 1, minAreaRatio);
     const components = label === 'shoes' ? keepLowestPair(pieces) : pieces;
     const area = countPixels(components, 255);
     const areaRatio = area / personArea / MIN_AREA_FRACTION[label];
